@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+import type { RefusalBody } from './refusal';
+
+/** The first byte of a binary frame. */
+export const FrameChannel = { roomAudio: 1, tutorVoice: 2 } as const;
+
+/** After `signedOut` or `suspended`, reconnecting with the same token is of no use. */
+export const CloseCode = {
+  restarting: 1012,
+  signedOut: 4401,
+  suspended: 4403,
+  authTimeout: 4408,
+  flooding: 4429,
+} as const;
+
+export const clientEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('auth'), token: z.string().max(256) }),
+  z.object({ type: z.literal('heartbeat') }),
+]);
+
+/** An event as the app writes it. */
+export type ClientEvent = z.input<typeof clientEventSchema>;
+/** The same event once the server has parsed it. */
+export type ParsedClientEvent = z.output<typeof clientEventSchema>;
+
+export type ServerEvent =
+  | { type: 'ready' }
+  | { type: 'heartbeat' }
+  | { type: 'profile.changed' }
+  | ({ type: 'refused'; eventType: string | null } & RefusalBody);
+
+export type EventOf<Event, Type> = Extract<Event, { type: Type }>;
