@@ -12,6 +12,7 @@ import rooms from './rooms.json';
 import safety from './safety.json';
 import server from './server.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import tutor from './tutor.json';
 import voice from './voice.json';
 
@@ -30,6 +31,7 @@ export default {
   safety,
   server,
   settings,
+  shell,
   tutor,
   voice,
 };

@@ -1,0 +1,15 @@
+import { serverAddress } from '@/config/settings';
+import { systemClock } from '@/domain/clock';
+import type { Ports } from '@/lib/ports';
+import { createRealtime } from '@/lib/realtime';
+
+import { tokenStore } from './tokenStore';
+
+const socketUrl = serverAddress('/ws').replace(/^http/, 'ws');
+
+/** The real thing behind each port, on this phone or in this browser. */
+export const devicePorts: Ports = {
+  clock: systemClock,
+  realtime: createRealtime({ clock: systemClock, openSocket: () => new WebSocket(socketUrl) }),
+  tokenStore,
+};

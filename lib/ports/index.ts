@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+
+import type { Clock } from '@/domain/clock';
+
+import type { Realtime } from './realtime';
+import type { TokenStore } from './tokenStore';
+
+/** All that the app needs from outside itself. An entry point chooses what stands behind each. */
+export interface Ports {
+  clock: Clock;
+  realtime: Realtime;
+  tokenStore: TokenStore;
+}
+
+export const PortsContext = createContext<Ports | null>(null);
+
+export function usePorts(): Ports {
+  const ports = use(PortsContext);
+  if (!ports) throw new Error('usePorts needs a <Root> above it');
+  return ports;
+}

@@ -1,0 +1,29 @@
+import type { Profile, SignedIn } from '@/schemas/accounts';
+
+import { openAccountStorage } from './accountStorage';
+import { http, queryClient, trpc } from './server';
+import { setSession, useSession } from './sessionStore';
+
+export { useSession };
+
+export async function signIn(signedIn: SignedIn): Promise<void> {
+  await openAccountStorage(signedIn.profile.id);
+  setSession({ status: 'signedIn', ...signedIn });
+}
+
+/** The device forgets the account at once, whether or not the server can be told. */
+export function signOut(): void {
+  // Offline, the token is left to expire: no copy of it remains.
+  http('POST', '/auth/sign-out').catch(() => {});
+  setSession({ status: 'signedOut' });
+}
+
+export function setProfile(profile: Profile): void {
+  const session = useSession.getState();
+  if (session.status !== 'signedIn' || session.profile.id !== profile.id) return;
+  setSession({ ...session, profile });
+}
+
+export function refreshProfile(): Promise<void> {
+  return queryClient.invalidateQueries(trpc.profile.get.queryFilter());
+}

@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+import type { SignedIn } from '@/schemas/accounts';
+
+export type Session =
+  { status: 'restoring' } | { status: 'signedOut' } | ({ status: 'signedIn' } & SignedIn);
+
+export const useSession = create<Session>(() => ({ status: 'restoring' }));
+
+export function setSession(session: Session): void {
+  useSession.setState(session, true);
+}
+
+export function tokenOf(session: Session): string | null {
+  return session.status === 'signedIn' ? session.token : null;
+}
