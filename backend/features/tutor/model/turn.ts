@@ -1,0 +1,40 @@
+import { ModelError, type TutorModel } from '@/backend/ports/tutorModel';
+
+import { toRequest } from './prompt';
+import { readGrowingReply } from './reply';
+import { readTurn, type TutorTurn } from './turnOutput';
+import { turnPrompt, type TurnInput } from './turnPrompt';
+
+interface TurnOptions extends TurnInput {
+  /** Gets each new piece of the reply, as plain text. */
+  onDelta?: (text: string) => void;
+  signal?: AbortSignal;
+}
+
+/** One answer from Wren, to typed or spoken text. Throws a `ModelError` if there is none. */
+export async function askForTurn(model: TutorModel, options: TurnOptions): Promise<TutorTurn> {
+  const reveal = createRevealer(options.onDelta);
+  let output = '';
+  try {
+    for await (const piece of model.stream(toRequest(turnPrompt(options), options.signal))) {
+      output += piece;
+      reveal(readGrowingReply(output));
+    }
+  } catch (error) {
+    // A model that runs out of tokens has usually finished the reply, which comes first.
+    const isCutShort = error instanceof ModelError && error.failure === 'outOfTokens';
+    if (!isCutShort) throw error;
+  }
+  const turn = readTurn(output, options);
+  reveal(turn.reply);
+  return turn;
+}
+
+function createRevealer(onDelta: TurnOptions['onDelta']) {
+  let shown = '';
+  return (reply: string): void => {
+    if (reply === shown || !reply.startsWith(shown)) return;
+    onDelta?.(reply.slice(shown.length));
+    shown = reply;
+  };
+}

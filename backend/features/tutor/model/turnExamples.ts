@@ -1,0 +1,126 @@
+import type { LangCode } from '@/domain/languages';
+
+import { ENGLISH_NAMES, type LearnerContext } from './learner';
+
+interface Exchange {
+  text: string;
+  reply: string;
+}
+
+interface ExampleSet {
+  /** Every language makes the same mistake, so that any set's `reason` explains any other's. */
+  wrong: Exchange & { corrected: string };
+  reason: string;
+  right: Exchange;
+  /** Means the same in every language, so that any set's translates any other's. */
+  shared: Exchange;
+}
+
+const EXAMPLES: Record<LangCode, ExampleSet> = {
+  en: {
+    wrong: {
+      text: 'Last week I buy a new bike.',
+      corrected: 'Last week I bought a new bike.',
+      reply: 'How nice! What colour is it?',
+    },
+    reason: 'A finished action takes the past tense.',
+    right: {
+      text: 'Yeah, my sister lives by the sea and I visit her a lot.',
+      reply: 'Lucky you! What do you do there?',
+    },
+    shared: { text: 'I have a cat.', reply: 'I love cats! What is its name?' },
+  },
+  es: {
+    wrong: {
+      text: 'La semana pasada compro una bici nueva.',
+      corrected: 'La semana pasada compré una bici nueva.',
+      reply: '¡Qué bien! ¿De qué color es?',
+    },
+    reason: 'Una acción terminada va en pasado.',
+    right: {
+      text: 'Mi hermana vive cerca del mar y yo la visito mucho.',
+      reply: '¡Qué suerte! ¿Qué haces allí?',
+    },
+    shared: { text: 'Tengo un gato.', reply: '¡Me encantan los gatos! ¿Cómo se llama?' },
+  },
+  hi: {
+    wrong: {
+      text: 'पिछले हफ़्ते मैं नई साइकिल खरीदता हूँ।',
+      corrected: 'पिछले हफ़्ते मैंने नई साइकिल खरीदी।',
+      reply: 'बहुत बढ़िया! वह किस रंग की है?',
+    },
+    reason: 'पूरे हो चुके काम के लिए भूतकाल आता है।',
+    right: { text: 'मेरी बहन समुद्र के पास रहती है।', reply: 'वाह! आप वहाँ क्या करते हैं?' },
+    shared: { text: 'मेरे पास एक बिल्ली है।', reply: 'अच्छा! उसका नाम क्या है?' },
+  },
+  de: {
+    wrong: {
+      text: 'Letzte Woche kaufe ich ein neues Fahrrad.',
+      corrected: 'Letzte Woche habe ich ein neues Fahrrad gekauft.',
+      reply: 'Wie schön! Welche Farbe hat es?',
+    },
+    reason: 'Eine abgeschlossene Handlung steht in der Vergangenheit.',
+    right: {
+      text: 'Meine Schwester wohnt am Meer und ich besuche sie oft.',
+      reply: 'Hast du ein Glück! Was macht ihr dort?',
+    },
+    shared: { text: 'Ich habe eine Katze.', reply: 'Ich liebe Katzen! Wie heißt sie?' },
+  },
+  zh: {
+    wrong: {
+      text: '上个星期我会买一辆新自行车。',
+      corrected: '上个星期我买了一辆新自行车。',
+      reply: '真好！是什么颜色的？',
+    },
+    reason: '已经完成的动作要用表示过去的形式。',
+    right: { text: '我姐姐住在海边，我常常去看她。', reply: '真不错！你们在那儿做什么？' },
+    shared: { text: '我有一只猫。', reply: '我很喜欢猫！它叫什么名字？' },
+  },
+  fr: {
+    wrong: {
+      text: "La semaine dernière, j'achète un nouveau vélo.",
+      corrected: "La semaine dernière, j'ai acheté un nouveau vélo.",
+      reply: 'Super ! Il est de quelle couleur ?',
+    },
+    reason: 'Une action terminée se met au passé.',
+    right: {
+      text: 'Ma sœur habite près de la mer et je vais souvent la voir.',
+      reply: 'Quelle chance ! Que faites-vous là-bas ?',
+    },
+    shared: { text: "J'ai un chat.", reply: "J'adore les chats ! Comment s'appelle-t-il ?" },
+  },
+  ja: {
+    wrong: {
+      text: '先週、新しい自転車を買います。',
+      corrected: '先週、新しい自転車を買いました。',
+      reply: 'いいですね！何色ですか？',
+    },
+    reason: '終わったことには過去形を使います。',
+    right: {
+      text: '姉は海の近くに住んでいて、よく会いに行きます。',
+      reply: 'すてきですね！そこで何をしますか？',
+    },
+    shared: { text: '猫を飼っています。', reply: '猫はかわいいですね！名前は何ですか？' },
+  },
+};
+
+/** A text in a known language, a mistake and a good sentence, each with the answer we want. */
+export function turnExamples({ lang, explainLang, knownLangs }: LearnerContext) {
+  const { wrong, right, shared } = EXAMPLES[lang];
+  const { reason } = EXAMPLES[explainLang ?? lang];
+  const card = { original: wrong.text, corrected: wrong.corrected, reason, category: 'grammar' };
+  const examples = [toExample(wrong, lang, { corrections: [card] }), toExample(right, lang)];
+
+  const knownLang = knownLangs.find((known) => known !== lang);
+  if (!knownLang) return examples;
+  const inKnownLang = { text: EXAMPLES[knownLang].shared.text, reply: shared.reply };
+  return [toExample(inKnownLang, knownLang, { howToSay: shared.text }), ...examples];
+}
+
+function toExample({ text, reply }: Exchange, writtenIn: LangCode, findings: object = {}) {
+  const nothingFound = { corrections: [], howToSay: '' };
+  return {
+    input: { text },
+    answer: { reply, writtenIn: ENGLISH_NAMES[writtenIn], ...nothingFound, ...findings },
+  };
+}
