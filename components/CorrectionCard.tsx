@@ -1,0 +1,99 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radius, space } from '@/config/theme';
+import { markChanges, type Run } from '@/domain/changedWords';
+import type { LangCode } from '@/domain/languages';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import type { Correction } from '@/schemas/corrections';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Tag } from './Tag';
+import { Text } from './Text';
+
+const SIDES = {
+  original: { tone: 'danger', icon: 'close-circle-outline' },
+  corrected: { tone: 'brand', icon: 'checkmark-circle-outline' },
+} as const;
+
+interface CorrectionCardProps extends Correction {
+  lang: LangCode;
+  reasonLang?: LangCode;
+  footer?: ReactNode;
+}
+
+export function CorrectionCard(props: CorrectionCardProps) {
+  const { original, corrected, reason, category, lang, reasonLang, footer } = props;
+  const styles = useStyles();
+  const { t } = useTranslation('common');
+  const runs = useMemo(() => markChanges(original, corrected), [original, corrected]);
+
+  return (
+    <Card role="group" aria-label={t('correction.title')} style={styles.card}>
+      <View style={styles.titleLine}>
+        <Text variant="small" weight="semibold" tone="heading">
+          {t('correction.title')}
+        </Text>
+        <Tag label={t(`correction.categories.${category}`)} />
+      </View>
+      <Line side="original" runs={runs.original} lang={lang} />
+      <Line side="corrected" runs={runs.corrected} lang={lang} />
+      <Text selectable variant="small" lang={reasonLang} style={styles.reason}>
+        {reason}
+      </Text>
+      {footer}
+    </Card>
+  );
+}
+
+function Line({ side, runs, lang }: { side: keyof typeof SIDES; runs: Run[]; lang: LangCode }) {
+  const styles = useStyles();
+  const { t } = useTranslation('common');
+  const { tone, icon } = SIDES[side];
+  const backgroundColor = useTheme().tones[tone].tint;
+
+  return (
+    <View style={[styles.line, { backgroundColor }]}>
+      <View accessible role="img" aria-label={t(`correction.${side}`)}>
+        <Icon name={icon} tone={tone} />
+      </View>
+      <Text selectable tone={tone} lang={lang} style={styles.sentence}>
+        {runs.map(({ text, isChanged }, index) =>
+          isChanged ? (
+            <Text key={index} weight="semibold" style={styles[side]}>
+              {text}
+            </Text>
+          ) : (
+            text
+          )
+        )}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { gap: 6, padding: space.md },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.xs,
+    paddingBottom: 2,
+  },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.sm,
+  },
+  sentence: { flex: 1 },
+  original: { backgroundColor: colors.mistakeMark, textDecorationLine: 'line-through' },
+  corrected: { backgroundColor: colors.fixMark, textDecorationLine: 'underline' },
+  reason: { padding: space.xs },
+}));

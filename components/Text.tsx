@@ -1,0 +1,75 @@
+import { createContext, use, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { Theme, Tone } from '@/config/theme';
+import type { LangCode } from '@/domain/languages';
+import { useTheme } from '@/hooks/useTheme';
+
+import { fontStyle, type TextVariant, type TextWeight } from './typography';
+
+/** `neutral` is the quiet text for a fill or a tint; `inverse` is white, for gradients. */
+export type TextTone = Tone | 'heading' | 'body' | 'quiet' | 'inverse';
+
+interface Look {
+  variant?: TextVariant;
+  weight?: TextWeight;
+  tone?: TextTone;
+  /** The language of the words, where it may differ from the interface's. */
+  lang?: LangCode;
+}
+
+interface TextProps extends Omit<NativeTextProps, 'lang'>, Look {
+  centered?: boolean;
+  /** Lists the text among a screen reader's headings. A screen's header is level 1. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function toneColor({ colors, tones }: Theme, tone: TextTone): string {
+  switch (tone) {
+    case 'heading':
+    case 'body':
+    case 'quiet':
+    case 'inverse':
+      return colors[tone];
+    default:
+      return tones[tone].text;
+  }
+}
+
+const OuterLook = createContext<Look>({});
+
+/** A Text inside another keeps whatever part of the outer look it does not set. */
+export function Text(props: TextProps) {
+  const outer = use(OuterLook);
+  const {
+    variant = outer.variant ?? 'body',
+    weight = outer.weight,
+    lang = outer.lang,
+    headingLevel,
+    tone = outer.tone ?? (headingLevel ? 'heading' : 'body'),
+    centered,
+    style,
+    ...rest
+  } = props;
+  const theme = useTheme();
+  const { i18n } = useTranslation();
+  const look = useMemo(() => ({ variant, weight, tone, lang }), [variant, weight, tone, lang]);
+
+  return (
+    <OuterLook value={look}>
+      <NativeText
+        lang={lang}
+        accessibilityLanguage={lang}
+        {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+        style={[
+          fontStyle(lang ?? i18n.language, variant, weight),
+          { color: toneColor(theme, tone) },
+          centered && { textAlign: 'center' },
+          style,
+        ]}
+        {...rest}
+      />
+    </OuterLook>
+  );
+}
