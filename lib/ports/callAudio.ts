@@ -24,8 +24,8 @@ export interface AudioSessionOptions {
 export interface AudioSession {
   /** Playback works whatever this says. */
   readonly microphone: MicrophoneAccess | 'unused';
-  /** Queues sound right behind what is queued already. */
-  play(samples: Samples, onPlayed: () => void): void;
+  /** Queues sound right behind what is queued already. `ranDry`: nothing was left to follow it. */
+  play(samples: Samples, onPlayed: (ranDry: boolean) => void): void;
   /** Falls silent at once. What was queued never reports `onPlayed`. */
   stopPlayback(): void;
   /** Turns the microphone off and gives the sound back to other apps. No callback comes after it. */

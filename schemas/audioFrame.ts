@@ -1,0 +1,48 @@
+import { FrameChannel } from './socket';
+
+export const AUDIO_FRAME_MS = 20;
+export const AUDIO_PAYLOAD_BYTES = 144;
+/** Slots count on from zero after this many, which is 22 minutes. */
+export const SLOT_CYCLE = 0x10000;
+
+const Offset = { channel: 0, seat: 1, slot: 2, isPreRoll: 4, payload: 5 } as const;
+
+export const AUDIO_FRAME_BYTES = Offset.payload + AUDIO_PAYLOAD_BYTES;
+
+export interface AudioFrame {
+  /** Which 20 ms of the speaker's time this is. Silence takes up slots, and is not sent. */
+  slot: number;
+  /** From just before speech was noticed, so it was sent late through no fault of the link. */
+  isPreRoll: boolean;
+  payload: Uint8Array;
+}
+
+export function isAudioFrame(bytes: Uint8Array): boolean {
+  return bytes.length === AUDIO_FRAME_BYTES && bytes[Offset.channel] === FrameChannel.roomAudio;
+}
+
+export function writeAudioFrame({ slot, isPreRoll, payload }: AudioFrame): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(AUDIO_FRAME_BYTES);
+  bytes[Offset.channel] = FrameChannel.roomAudio;
+  new DataView(bytes.buffer).setUint16(Offset.slot, slot);
+  bytes[Offset.isPreRoll] = Number(isPreRoll);
+  bytes.set(payload, Offset.payload);
+  return bytes;
+}
+
+export function readAudioFrame(bytes: Uint8Array): AudioFrame {
+  return {
+    slot: new DataView(bytes.buffer, bytes.byteOffset).getUint16(Offset.slot),
+    isPreRoll: bytes[Offset.isPreRoll] === 1,
+    payload: bytes.subarray(Offset.payload),
+  };
+}
+
+/** Only the server writes the seat, so nobody can speak as somebody else. */
+export function stampSeat(bytes: Uint8Array, seat: number): void {
+  bytes[Offset.seat] = seat;
+}
+
+export function seatOf(bytes: Uint8Array): number {
+  return bytes[Offset.seat] ?? 0;
+}
