@@ -2,11 +2,14 @@ import Constants from 'expo-constants';
 import * as z from 'zod';
 
 const buildSettingsSchema = z.object({
-  serverUrl: z.string().optional(),
-  googleClientIds: z.object({ web: z.string(), ios: z.string(), android: z.string() }).partial(),
+  version: z.string(),
+  extra: z.object({
+    serverUrl: z.string().optional(),
+    googleClientIds: z.object({ web: z.string(), ios: z.string(), android: z.string() }).partial(),
+  }),
 });
 
-const built = buildSettingsSchema.parse(Constants.expoConfig?.extra);
+const { version, extra } = buildSettingsSchema.parse(Constants.expoConfig);
 
 function ownOrigin(): string {
   if (process.env.EXPO_OS === 'web') return window.location.origin;
@@ -15,8 +18,9 @@ function ownOrigin(): string {
 
 /** What `app.config.ts` read from the environment when the app was built. */
 export const settings = {
-  serverUrl: built.serverUrl ?? ownOrigin(),
-  googleClientIds: built.googleClientIds,
+  appVersion: version,
+  serverUrl: extra.serverUrl ?? ownOrigin(),
+  googleClientIds: extra.googleClientIds,
 };
 
 export function serverAddress(path: string): string {

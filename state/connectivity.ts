@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import type { Cancel } from '@/domain/clock';
+
 export type Connectivity = 'online' | 'slow' | 'offline';
 
 const useEvidence = create(() => ({ isReachable: true, isSlow: false }));
@@ -11,6 +13,12 @@ export function reportReachable(isReachable: boolean): void {
 
 export function reportSlow(isSlow: boolean): void {
   useEvidence.setState({ isSlow });
+}
+
+export function onBackOnline(listener: () => void): Cancel {
+  return useEvidence.subscribe((now, before) => {
+    if (now.isReachable && !before.isReachable) listener();
+  });
 }
 
 export function useConnectivity(): Connectivity {

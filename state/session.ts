@@ -21,7 +21,9 @@ export function signOut(): void {
 export function setProfile(profile: Profile): void {
   const session = useSession.getState();
   if (session.status !== 'signedIn' || session.profile.id !== profile.id) return;
-  setSession({ ...session, profile });
+  // A read that is still on its way is older than this.
+  void queryClient.cancelQueries(trpc.profile.get.queryFilter());
+  queryClient.setQueryData(trpc.profile.get.queryKey(), profile);
 }
 
 export function refreshProfile(): Promise<void> {

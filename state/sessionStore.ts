@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { SignedIn } from '@/schemas/accounts';
+import type { Profile, SignedIn } from '@/schemas/accounts';
 
 export type Session =
   { status: 'restoring' } | { status: 'signedOut' } | ({ status: 'signedIn' } & SignedIn);
@@ -9,6 +9,13 @@ export const useSession = create<Session>(() => ({ status: 'restoring' }));
 
 export function setSession(session: Session): void {
   useSession.setState(session, true);
+}
+
+export function replaceProfile(profile: Profile): void {
+  const session = useSession.getState();
+  if (session.status === 'signedIn' && session.profile !== profile) {
+    setSession({ ...session, profile });
+  }
 }
 
 export function tokenOf(session: Session): string | null {

@@ -1,0 +1,1 @@
+export { RootLayout as default, CrashedScreen as ErrorBoundary } from '@/modules/shell';

@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useFollowHeldLink } from '../data/heldLink';
+import { ConnectionNotice } from './ConnectionNotice';
+
+/** Frames every route under `app/(app)`, and holds what runs for as long as someone is inside. */
+export function SignedInLayout() {
+  useFollowHeldLink();
+
+  return (
+    <>
+      <ConnectionNotice />
+      {/* Measures again, since screens below the notice are already clear of the status bar. */}
+      <SafeAreaProvider>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </SafeAreaProvider>
+    </>
+  );
+}
