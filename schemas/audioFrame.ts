@@ -1,13 +1,16 @@
-import { FrameChannel } from './socket';
+// What follows the `FrameChannel.roomAudio` byte in a binary message.
 
 export const AUDIO_FRAME_MS = 20;
 export const AUDIO_PAYLOAD_BYTES = 144;
 /** Slots count on from zero after this many, which is 22 minutes. */
 export const SLOT_CYCLE = 0x10000;
 
-const Offset = { channel: 0, seat: 1, slot: 2, isPreRoll: 4, payload: 5 } as const;
+const Offset = { seat: 0, slot: 1, isPreRoll: 3, payload: 4 } as const;
 
-export const AUDIO_FRAME_BYTES = Offset.payload + AUDIO_PAYLOAD_BYTES;
+const AUDIO_FRAME_BYTES = Offset.payload + AUDIO_PAYLOAD_BYTES;
+
+/** Half a second of speech. A frame that would wait behind more is dropped: it would come too late. */
+export const MAX_UNSENT_BYTES = (500 / AUDIO_FRAME_MS) * AUDIO_FRAME_BYTES;
 
 export interface AudioFrame {
   /** Which 20 ms of the speaker's time this is. Silence takes up slots, and is not sent. */
@@ -18,12 +21,11 @@ export interface AudioFrame {
 }
 
 export function isAudioFrame(bytes: Uint8Array): boolean {
-  return bytes.length === AUDIO_FRAME_BYTES && bytes[Offset.channel] === FrameChannel.roomAudio;
+  return bytes.length === AUDIO_FRAME_BYTES;
 }
 
-export function writeAudioFrame({ slot, isPreRoll, payload }: AudioFrame): Uint8Array<ArrayBuffer> {
+export function writeAudioFrame({ slot, isPreRoll, payload }: AudioFrame): Uint8Array {
   const bytes = new Uint8Array(AUDIO_FRAME_BYTES);
-  bytes[Offset.channel] = FrameChannel.roomAudio;
   new DataView(bytes.buffer).setUint16(Offset.slot, slot);
   bytes[Offset.isPreRoll] = Number(isPreRoll);
   bytes.set(payload, Offset.payload);

@@ -9,10 +9,13 @@ import type {
   OngoingCallNotice,
   Samples,
 } from '@/lib/ports/callAudio';
+import type { Realtime } from '@/lib/ports/realtime';
+import { MAX_UNSENT_BYTES } from '@/schemas/audioFrame';
+import { FrameChannel } from '@/schemas/socket';
 
 import { createMixer } from './mixer';
 import { startPlayout } from './playout';
-import { createSender, type SendFrame } from './sender';
+import { createSender } from './sender';
 import { ROOM_SAMPLE_RATE_HZ } from './timing';
 
 export interface RoomAudioState {
@@ -26,8 +29,7 @@ export interface RoomAudioState {
 
 interface RoomAudioOptions {
   callAudio: CallAudio;
-  sendFrame: SendFrame;
-  onFrame: (listener: (bytes: Uint8Array) => void) => Cancel;
+  realtime: Pick<Realtime, 'sendFrame' | 'onFrame' | 'bufferedBytes'>;
   notice: OngoingCallNotice;
 }
 
@@ -43,15 +45,17 @@ export interface RoomAudio {
 }
 
 /** One learner's side of a room's sound. It starts muted, and outlives the socket's reconnects. */
-export function createRoomAudio(options: RoomAudioOptions): RoomAudio {
-  const { callAudio, sendFrame, onFrame, notice } = options;
+export function createRoomAudio({ callAudio, realtime, notice }: RoomAudioOptions): RoomAudio {
   const store = createStore<RoomAudioState>(() => ({
     status: 'opening',
     microphone: 'asking',
     isSpeaking: false,
     speakingSeats: [],
   }));
-  const sender = createSender(sendFrame);
+  const sender = createSender((frame) => {
+    if (realtime.bufferedBytes() > MAX_UNSENT_BYTES) return;
+    realtime.sendFrame(FrameChannel.roomAudio, frame);
+  });
   const mixer = createMixer();
   let isMuted = true;
   let isClosed = false;
@@ -106,7 +110,7 @@ export function createRoomAudio(options: RoomAudioOptions): RoomAudio {
   }
 
   let session = openSession();
-  const stopListening = onFrame((bytes) => {
+  const stopListening = realtime.onFrame(FrameChannel.roomAudio, (bytes) => {
     if (isLive()) mixer.receive(bytes);
   });
 

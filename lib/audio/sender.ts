@@ -9,8 +9,6 @@ import { createVoiceDetector } from './voiceActivity';
 /** A word can begin too softly to be noticed, as with an "f" or an "h". */
 const PRE_ROLL_FRAMES = 2;
 
-export type SendFrame = (bytes: Uint8Array<ArrayBuffer>) => void;
-
 interface Sender {
   capture(samples: Samples): void;
   /** Lets time pass unheard. Nothing of it is ever sent, even as pre-roll. */
@@ -24,7 +22,7 @@ interface CapturedFrame {
 }
 
 /** Cuts the microphone's sound into frames, and sends those that hold speech. */
-export function createSender(sendFrame: SendFrame): Sender {
+export function createSender(sendFrame: (bytes: Uint8Array) => void): Sender {
   const unframed = createSampleQueue();
   const isSpeech = createVoiceDetector();
   const encode = createEncoder();

@@ -1,0 +1,1 @@
+export { createAudioRelay, type AudioRelay } from './relay';
