@@ -28,6 +28,6 @@ export type ServerEvent =
   | { type: 'ready' }
   | { type: 'heartbeat' }
   | { type: 'profile.changed' }
-  | ({ type: 'refused'; eventType: string | null } & RefusalBody);
+  | ({ type: 'refused'; eventType: string | null; clientId?: string } & RefusalBody);
 
 export type EventOf<Event, Type> = Extract<Event, { type: Type }>;

@@ -1,0 +1,2 @@
+export { defineJob } from './job';
+export type { Sweep } from './scheduler';

@@ -1,0 +1,20 @@
+import type { Profile } from '@/schemas/accounts';
+
+import { Refusal } from './refusal';
+
+export function requireSignedIn(profile: Profile | undefined): Profile {
+  if (!profile) throw new Refusal('UNAUTHORIZED', 'server:refusals.signedOut');
+  return profile;
+}
+
+export function requireActive(profile: Profile | undefined): Profile {
+  const signedIn = requireSignedIn(profile);
+  if (signedIn.status !== 'active') throw new Refusal('FORBIDDEN', 'server:refusals.suspended');
+  return signedIn;
+}
+
+export function requireOnboarded(profile: Profile | undefined): Profile {
+  const active = requireActive(profile);
+  if (!active.isOnboarded) throw new Refusal('FORBIDDEN', 'server:refusals.profileNeeded');
+  return active;
+}

@@ -1,0 +1,23 @@
+import type { Logger } from './logger';
+
+export interface BackgroundWork {
+  add: (work: Promise<unknown>) => void;
+  /** Resolves when nothing is running, including what the running work goes on to start. */
+  settled: () => Promise<void>;
+}
+
+export function trackBackgroundWork(logger: Logger): BackgroundWork {
+  const running = new Set<Promise<unknown>>();
+
+  return {
+    add(work) {
+      const tracked = work
+        .catch((error: unknown) => logger.error({ error }, 'background work failed'))
+        .finally(() => running.delete(tracked));
+      running.add(tracked);
+    },
+    async settled() {
+      while (running.size > 0) await Promise.all(running);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { aloneInDatabase, applyMigrations, createPool, databaseOver } from '../db/database';
+import { createJobQueue } from '../jobs/queue';
+import { startScheduler } from '../jobs/scheduler';
+import type { Ports } from '../ports';
+import { trackBackgroundWork } from './background';
+import type { Feature } from './feature';
+import type { Logger } from './logger';
+import type { Platform } from './platform';
+import { forgetEndedWindows } from './rateLimit';
+import type { Settings } from './settings';
+
+export interface PlatformOptions {
+  settings: Settings;
+  ports: Ports;
+  logger: Logger;
+  features: Feature[];
+}
+
+export interface OpenPlatform {
+  platform: Platform;
+  /** Acts on every deadline that has passed, and runs every waiting job. */
+  runDue: () => Promise<void>;
+  /** Waits for the work that is under way, then lets go of the database and the bus. */
+  close: () => Promise<void>;
+}
+
+/** Connects to PostgreSQL, migrates it, and starts the features' sweeps and jobs. */
+export async function openPlatform(options: PlatformOptions): Promise<OpenPlatform> {
+  const { settings, ports, logger, features } = options;
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
+
+  const pool = createPool(settings.DATABASE_URL, logger);
+  const db = databaseOver(pool);
+  const jobQueue = createJobQueue(db, logger);
+  await aloneInDatabase(pool, async () => {
+    await applyMigrations(pool);
+    await jobQueue.start(jobs);
+  });
+
+  const background = trackBackgroundWork(logger);
+  const platform: Platform = {
+    ...ports,
+    settings,
+    logger,
+    db,
+    jobQueue,
+    listeners: features.flatMap((feature) => feature.listeners ?? []),
+    afterCommit: (effect) => effect(),
+    inBackground: background.add,
+  };
+  const scheduler = startScheduler(platform, [forgetEndedWindows, ...sweeps], jobs);
+
+  return {
+    platform,
+    runDue: () => scheduler.runDue(),
+    async close() {
+      scheduler.stop();
+      await background.settled();
+      await jobQueue.stop();
+      await ports.bus.close();
+      await pool.end();
+    },
+  };
+}

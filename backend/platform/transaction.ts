@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+import { Pool } from 'pg';
+
+import { databaseOver } from '../db/database';
+import type { Platform } from './platform';
+
+/**
+ * Runs `work` in one transaction, or in the one that is already open. Pass `tx` to everything
+ * inside: events then go out, and jobs start, only if the transaction commits.
+ */
+export async function inTransaction<Result>(
+  platform: Platform,
+  work: (tx: Platform) => Promise<Result>
+): Promise<Result> {
+  const pool = platform.db.$client;
+  if (!(pool instanceof Pool)) return work(platform);
+
+  const client = await pool.connect();
+  const db = databaseOver(client);
+  const effects: (() => void)[] = [];
+  const tx: Platform = { ...platform, db, afterCommit: (effect) => effects.push(effect) };
+
+  const result = await db.transaction(() => work(tx)).finally(() => client.release());
+  for (const effect of effects) effect();
+  return result;
+}
+
+/** Waits until no other transaction, on any server, holds `name`, and holds it to the end of `tx`. */
+export async function holdLock(tx: Platform, name: string): Promise<void> {
+  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+}

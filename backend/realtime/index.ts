@@ -1,0 +1,2 @@
+export type { Connection, SocketHandlers } from './handlers';
+export { learnerTopic, notify } from './learnerTopic';
