@@ -1,0 +1,75 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import type { HonoRequest } from 'hono';
+
+import type { Sweep } from '@/backend/jobs';
+import { fingerprint, inTransaction, newToken, type Platform } from '@/backend/platform';
+import { learnerTopic } from '@/backend/realtime';
+import { DAY_MS, HOUR_MS } from '@/domain/durations';
+import type { SignedIn } from '@/schemas/accounts';
+import { CloseCode } from '@/schemas/socket';
+
+import { findOrCreateProfile } from '../profiles/store';
+import * as store from './store';
+
+const UNUSED_LOGIN_LIFETIME_MS = 60 * DAY_MS;
+
+function expiryCutoff(now: Date): Date {
+  return subMilliseconds(now, UNUSED_LOGIN_LIFETIME_MS);
+}
+
+/** Signs a device in as the owner of a verified address, whose account is made on first use. */
+export function openLogin(platform: Platform, verifiedEmail: string): Promise<SignedIn> {
+  return inTransaction(platform, async ({ db, clock }) => {
+    const token = newToken();
+    const profile = await findOrCreateProfile(db, verifiedEmail, clock.now());
+    await store.insertLogin(db, {
+      userId: profile.id,
+      tokenHash: fingerprint(token),
+      lastUsedAt: clock.now(),
+    });
+    return { token, profile };
+  });
+}
+
+export async function findLogin(
+  { db, clock }: Platform,
+  token: string
+): Promise<store.Login | undefined> {
+  const now = clock.now();
+  const login = await store.findLoginUsedAfter(db, fingerprint(token), expiryCutoff(now));
+
+  // Noted once an hour at most, so that a read stays a read.
+  if (login && differenceInHours(now, login.lastUsedAt) >= 1) {
+    await store.markLoginUsed(db, login.id, now);
+  }
+  return login;
+}
+
+export async function loginOfRequest(
+  platform: Platform,
+  request: HonoRequest
+): Promise<store.Login | undefined> {
+  const token = request.header('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+  return token ? findLogin(platform, token) : undefined;
+}
+
+export async function closeLogin(platform: Platform, login: store.Login): Promise<void> {
+  await store.deleteLogin(platform.db, login.id);
+  learnerTopic.publish(platform, login.profile.id, {
+    kind: 'close',
+    code: CloseCode.signedOut,
+    onlyLoginId: login.id,
+  });
+}
+
+export async function closeAllLogins(platform: Platform, learnerId: string): Promise<void> {
+  await store.deleteLoginsOf(platform.db, learnerId);
+  learnerTopic.publish(platform, learnerId, { kind: 'close', code: CloseCode.signedOut });
+}
+
+export const forgetUnusedLogins: Sweep = {
+  name: 'forget unused logins',
+  everyMs: HOUR_MS,
+  run: ({ db, clock }) => store.deleteLoginsUnusedSince(db, expiryCutoff(clock.now())),
+};

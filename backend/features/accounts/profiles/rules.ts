@@ -1,0 +1,16 @@
+import type { LangCode } from '@/domain/languages';
+import type { Course, Person, Profile } from '@/schemas/accounts';
+
+export function courseIn(learning: Course[], lang: LangCode): Course | undefined {
+  return learning.find((course) => course.lang === lang);
+}
+
+/** The active language stays while it is still being learned; otherwise the first one takes over. */
+export function activeLangAfter(profile: Profile, learning: Course[]): LangCode | undefined {
+  const staysActive = profile.isOnboarded && courseIn(learning, profile.activeLang);
+  return staysActive ? profile.activeLang : learning[0]?.lang;
+}
+
+export function asPerson({ id, displayName, avatarUrl, status }: Profile): Person {
+  return { id, displayName, avatarUrl, isDeleted: status === 'deleted' };
+}

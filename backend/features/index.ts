@@ -1,0 +1,4 @@
+import type { Feature } from '../platform';
+import { accountsFeature } from './accounts';
+
+export const features: Feature[] = [accountsFeature];
