@@ -1,0 +1,5 @@
+import { runUntilSignalled } from '@/backend/platform/process';
+
+import { launchDevServer } from './launch';
+
+runUntilSignalled(launchDevServer);
