@@ -1,0 +1,2 @@
+export { splitIntoTokens, type Pace } from './completion';
+export { startStandInTutor, type StandInTutor } from './server';

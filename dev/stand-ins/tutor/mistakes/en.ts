@@ -1,0 +1,27 @@
+import type { MistakeRule } from './kinds';
+
+export const en: MistakeRule[] = [
+  ['otherVerb', /\bI have (\S+) years(?: old)?(?! of)/i, 'I am $1 years old'],
+  ['otherVerb', /\bmake (my|your|the) homework/i, 'do $1 homework'],
+  ['extraWord', /\bI(?: am|['’]m) (agree|disagree)\b/i, 'I $1'],
+  ['extraWord', /\bmore (better|bigger|easier|faster|cheaper)\b/i, '$1'],
+  ['extraWord', /\b(can|must|should) to\b/i, '$1'],
+  ['verbAgreement', /^(he|she|it) (go|do|watch)\b/i, '$1 $2es'],
+  ['verbAgreement', /^(he|she|it) (like|want|live|work|play|eat|speak|need|love)\b/i, '$1 $2s'],
+  ['verbAgreement', /^(he|she|it) have\b/i, '$1 has'],
+  ['verbAgreement', /\b(he|she) don['’]t/i, "$1 doesn't"],
+  ['verbAgreement', /^(we|you|they|people) is\b/i, '$1 are'],
+  ['verbAgreement', /^I (?:is|are)\b/i, 'I am'],
+  ['verbAgreement', /^(I|we|you|they) has\b/i, '$1 have'],
+  ['pastForm', /\b(yesterday,? \w+) go(?:es)?\b/i, '$1 went'],
+  ['pastForm', /\bgoed\b/i, 'went'],
+  ['pastForm', /\bbuyed\b/i, 'bought'],
+  ['pastForm', /\beated\b/i, 'ate'],
+  ['plural', /\b(two|three|many) (brother|sister|friend|cat|dog|book)\b/i, '$1 $2s'],
+  ['beforeVowel', /\ba (apple|egg|orange|hour|idea|engineer)\b/i, 'an $1'],
+  ['linkingWord', /\b(depends?) of\b/i, '$1 on'],
+  ['wordOrder', /\ba (car|house|dog) (red|big|small)\b/i, 'a $2 $1'],
+  ['capital', /\bi(?=[ '’])/, 'I'],
+  ['spelling', /\bbec(?:ouse|uase)\b/i, 'because'],
+  ['spelling', /\bfreind/i, 'friend'],
+];
