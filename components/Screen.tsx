@@ -42,8 +42,12 @@ interface ScreenProps extends FrameProps {
 /** A screen above the tabs, with Back in its header. */
 export function Screen({ backTo, onBack, ...frame }: ScreenProps) {
   const goBack = useGoBack(backTo);
-  const insets = useSafeAreaInsets();
-  return <Frame onBack={onBack ?? goBack} bottomInset={insets.bottom} {...frame} />;
+  return <LoneScreen onBack={onBack ?? goBack} {...frame} />;
+}
+
+/** A screen with no tabs below it, and nowhere to go back to. */
+export function LoneScreen(props: FrameProps) {
+  return <Frame bottomInset={useSafeAreaInsets().bottom} {...props} />;
 }
 
 /** One of the tabs, with the gear in its header. */

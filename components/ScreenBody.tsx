@@ -57,6 +57,7 @@ export function ScrollingBody({ children, ...props }: BodyProps) {
 export function FixedBody({ children, ...props }: BodyProps) {
   return (
     <KeyboardAvoidingView
+      automaticOffset
       behavior="padding"
       keyboardVerticalOffset={-props.bottomInset}
       style={styles.fill}

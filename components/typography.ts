@@ -45,7 +45,9 @@ function scalable(points: number): number {
   return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 }
 
-export function fontStyle(lang: string, variant: TextVariant, weight?: TextWeight): TextStyle {
+type Font = Pick<TextStyle, 'fontFamily' | 'fontWeight' | 'fontSize' | 'lineHeight'>;
+
+export function fontStyle(lang: string, variant: TextVariant, weight?: TextWeight): Font {
   const { size, line, weight: usualWeight } = VARIANTS[variant];
   const { inter, system } = WEIGHTS[weight ?? usualWeight];
   const script = SYSTEM_SCRIPTS[lang];

@@ -1,0 +1,1 @@
+export { EditInterestsScreen as default } from '@/modules/settings';

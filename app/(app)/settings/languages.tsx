@@ -1,0 +1,1 @@
+export { EditLanguagesScreen as default } from '@/modules/settings';

@@ -1,0 +1,1 @@
+export { FirstStepsScreen as default } from '@/modules/accounts';

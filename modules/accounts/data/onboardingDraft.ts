@@ -1,0 +1,23 @@
+import * as z from 'zod';
+
+import { langSchema, levelSchema } from '@/schemas/common';
+import { storedValue } from '@/state/accountStorage';
+
+import type { ProfileDraft } from '../logic/profileDraft';
+
+const storedSchema = z.object({
+  displayName: z.string(),
+  spokenLangs: z.array(langSchema),
+  learning: z.array(z.object({ lang: langSchema, level: levelSchema })),
+  interests: z.array(z.string()),
+  isAdult: z.boolean(),
+});
+
+/** Kept on the device, so that a reload or a restart loses no answer. */
+export const onboardingDraft = storedValue<ProfileDraft>('accounts.onboarding', storedSchema, {
+  displayName: '',
+  spokenLangs: [],
+  learning: [],
+  interests: [],
+  isAdult: false,
+});

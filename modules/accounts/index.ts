@@ -1,0 +1,12 @@
+export { useSaveProfile, useSetPreferences } from './data/profileChanges';
+export { useTimezoneSync } from './data/timezone';
+export type { ProfileDraft } from './logic/profileDraft';
+export { InterestsField } from './ui/fields/InterestsField';
+export { LearningField } from './ui/fields/LearningField';
+export { NameField } from './ui/fields/NameField';
+export { SpokenField } from './ui/fields/SpokenField';
+export { useProfileForm, type FieldProps } from './ui/fields/useProfileForm';
+export { FirstStepsScreen } from './ui/onboarding/FirstStepsScreen';
+export { SignOutDialog } from './ui/SignOutDialog';
+export { SuspendedScreen } from './ui/SuspendedScreen';
+export { WelcomeScreen } from './ui/welcome/WelcomeScreen';

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+
+import { AccountGroup } from './AccountGroup';
+import { LearningGroup } from './LearningGroup';
+import { PreferencesGroup } from './PreferencesGroup';
+import { ProfileCard } from './ProfileCard';
+
+export function SettingsScreen() {
+  const { t } = useTranslation('common');
+  return (
+    <Screen title={t('settings')}>
+      <ProfileCard />
+      <LearningGroup />
+      <PreferencesGroup />
+      <AccountGroup />
+    </Screen>
+  );
+}
