@@ -1,4 +1,4 @@
-const FROM_START_OF_JSON = /(?:\[\s*)?\{.*|\[\s*".*|"\w+"\s*:\s*["[].*/s;
+const FROM_START_OF_JSON = /(?:\[\s*)?\{.*|\[\s*".*|"(?:reply|corrections|original|reason)"\s*:.*/s;
 const FENCE = /```\w*/g;
 const TAG = /<\/?[a-z|][\w|]*\/?>/gi;
 const LINE_MARK = /^[ \t]*(?:#+|>|-)[ \t]+/gm;

@@ -1,12 +1,15 @@
 import { withoutThoughts } from './output';
 import { toPlainText, toSettledPlainText } from './plainText';
 
-const GROWING_REPLY = /"reply"\s*:\s*"((?:[^"\\]|\\u[\da-fA-F]{4}|\\[^u])*)/;
+const GROWING_REPLY = /"reply"\s*:\s*"((?:[^"\\]|\\.)*)/s;
 
-// Broken JSON may use single quotes, or leave a quote inside the reply unescaped.
-const DAMAGED_REPLY =
-  /\breply["']?\s*:\s*(["'])((?:[^\\]|\\u[\da-f]{4}|\\[^u])*?)(?:\1\s*(?:[}\]`\n]|,?\s*(?:["']\w*$|["']?\w+["']?\s*:|\}|$))|\\u(?![\da-f]{4})|\\?$)/i;
-const ESCAPE = /\\u([\da-fA-F]{4})|\\(.)/gs;
+// Broken JSON may use single quotes or bare keys, and leave a quote in the reply unescaped. So
+// there the reply ends only at a quote that is followed by the next key, or by the end.
+const DAMAGED_REPLY = /\breply["']?\s*:\s*["'](.*)/is;
+const QUOTE_BEFORE_KEY = /(?<!\\)["']\s*(?:,\s*\w+\s*:|,?\s*["']\w*["']?\s*(?::|$)).*/s;
+const QUOTE_BEFORE_END = /(?<!\\)["'][\s,]*(?:[}\]`].*)?$/s;
+
+const ESCAPE = /\\u([\da-fA-F]{4})|\\(?:u[\da-fA-F]*)?$|\\(.)/gs;
 const ESCAPED_CHARACTERS: Record<string, string> = { n: '\n', r: '\r', t: '\t', b: '', f: ' ' };
 
 const JSON_WITHOUT_PROSE = /^(?:null|true|false)$|\breply["']?\s*:/i;
@@ -22,16 +25,19 @@ export function readGrowingReply(outputSoFar: string): string {
 /** The reply that can be saved from output that does not parse; empty if it holds none. */
 export function salvageReply(output: string): string {
   const text = withoutThoughts(output);
-  const [, , escaped] = DAMAGED_REPLY.exec(text) ?? [];
-  if (escaped !== undefined) return toPlainText(decodeEscapes(escaped));
+  const [, fromReplyOn] = DAMAGED_REPLY.exec(text) ?? [];
+  if (fromReplyOn !== undefined) {
+    const escaped = fromReplyOn.replace(QUOTE_BEFORE_KEY, '').replace(QUOTE_BEFORE_END, '');
+    return toPlainText(decodeEscapes(escaped));
+  }
 
   const prose = toPlainText(text).replace(ANNOUNCEMENT, '');
   return /\p{L}/u.test(prose) && !JSON_WITHOUT_PROSE.test(prose) ? prose : '';
 }
 
-// JSON.parse would give up on the raw line breaks and invented escapes that models write.
+// JSON.parse would give up on the raw line breaks and the invented or unfinished escapes.
 function decodeEscapes(escaped: string): string {
-  return escaped.replace(ESCAPE, (_escape, hex: string | undefined, character: string) =>
+  return escaped.replace(ESCAPE, (_escape, hex: string | undefined, character: string = '') =>
     hex ? String.fromCharCode(parseInt(hex, 16)) : (ESCAPED_CHARACTERS[character] ?? character)
   );
 }

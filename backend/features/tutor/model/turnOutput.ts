@@ -50,6 +50,9 @@ function toCheckedTurn(given: GivenTurn, input: TurnInput): TutorTurn {
 
 function readHowToSay(given: GivenTurn, { text, learner }: TurnInput): string | null {
   if (given.writtenIn === ENGLISH_NAMES[learner.lang]) return null;
-  const howToSay = toPlainText(given.howToSay);
+  // Some models offer the translation as a correction.
+  const isInKnownLang = learner.knownLangs.some((lang) => ENGLISH_NAMES[lang] === given.writtenIn);
+  const fixes = isInKnownLang ? given.corrections.map(({ corrected }) => corrected) : [];
+  const howToSay = toPlainText(given.howToSay || fixes.join(' '));
   return howToSay && !isSameAnswer(howToSay, text) ? howToSay : null;
 }
