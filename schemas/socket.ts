@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
+import { matchClientEvents, type MatchServerEvent } from './matching';
 import type { RefusalBody } from './refusal';
+import { roomClientEvents, type RoomServerEvent } from './rooms';
 
 /** The first byte of a binary frame. */
 export const FrameChannel = { roomAudio: 1, tutorVoice: 2 } as const;
@@ -17,6 +19,8 @@ export const CloseCode = {
 export const clientEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(256) }),
   z.object({ type: z.literal('heartbeat') }),
+  ...matchClientEvents,
+  ...roomClientEvents,
 ]);
 
 /** An event as the app writes it. */
@@ -28,6 +32,8 @@ export type ServerEvent =
   | { type: 'ready' }
   | { type: 'heartbeat' }
   | { type: 'profile.changed' }
-  | ({ type: 'refused'; eventType: string | null; clientId?: string } & RefusalBody);
+  | ({ type: 'refused'; eventType: string | null; clientId?: string } & RefusalBody)
+  | MatchServerEvent
+  | RoomServerEvent;
 
 export type EventOf<Event, Type> = Extract<Event, { type: Type }>;
