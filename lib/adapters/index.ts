@@ -3,6 +3,7 @@ import { systemClock } from '@/domain/clock';
 import type { Ports } from '@/lib/ports';
 import { createRealtime } from '@/lib/realtime';
 
+import { callAudio } from './callAudio';
 import { network } from './network';
 import { tokenStore } from './tokenStore';
 
@@ -10,6 +11,7 @@ const socketUrl = serverAddress('/ws').replace(/^http/, 'ws');
 
 /** The real thing behind each port, on this phone or in this browser. */
 export const devicePorts: Ports = {
+  callAudio,
   clock: systemClock,
   network,
   realtime: createRealtime({ clock: systemClock, openSocket: () => new WebSocket(socketUrl) }),

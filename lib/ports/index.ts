@@ -2,12 +2,14 @@ import { createContext, use } from 'react';
 
 import type { Clock } from '@/domain/clock';
 
+import type { CallAudio } from './callAudio';
 import type { Network } from './network';
 import type { Realtime } from './realtime';
 import type { TokenStore } from './tokenStore';
 
 /** All that the app needs from outside itself. An entry point chooses what stands behind each. */
 export interface Ports {
+  callAudio: CallAudio;
   clock: Clock;
   network: Network;
   realtime: Realtime;

@@ -1,14 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { LoneScreen } from '@/components/Screen';
+import { EmptyState } from '@/components/ScreenStates';
 import { useConnectivity } from '@/state/connectivity';
 import { queryClient } from '@/state/server';
 
-import { DeadEnd } from './DeadEnd';
 import { GoHomeButton } from './GoHomeButton';
 
 export function CrashedScreen({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'common']);
   const isOffline = useConnectivity() === 'offline';
 
   function retryAfresh(): void {
@@ -18,14 +19,16 @@ export function CrashedScreen({ retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <DeadEnd
-      icon="alert-circle-outline"
-      tone="danger"
-      title={t('crash.title')}
-      message={t('crash.body')}
-      action={{ label: t('crash.retry'), onPress: retryAfresh }}
-    >
-      <GoHomeButton variant="plain" />
-    </DeadEnd>
+    <LoneScreen title={t('common:appName')}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('crash.title')}
+        message={t('crash.body')}
+        action={{ label: t('crash.retry'), onPress: retryAfresh }}
+      >
+        <GoHomeButton variant="plain" />
+      </EmptyState>
+    </LoneScreen>
   );
 }

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { DeadEnd } from './DeadEnd';
+import { LoneScreen } from '@/components/Screen';
+import { EmptyState } from '@/components/ScreenStates';
+
 import { GoHomeButton } from './GoHomeButton';
 
 export function NotFoundScreen() {
-  const { t } = useTranslation('shell');
+  const { t } = useTranslation(['shell', 'common']);
   return (
-    <DeadEnd icon="compass-outline" title={t('notFound.title')} message={t('notFound.body')}>
-      <GoHomeButton />
-    </DeadEnd>
+    <LoneScreen title={t('common:appName')}>
+      <EmptyState icon="compass-outline" title={t('notFound.title')} message={t('notFound.body')}>
+        <GoHomeButton />
+      </EmptyState>
+    </LoneScreen>
   );
 }

@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useTimezoneSync } from '@/modules/accounts';
+
 import { useFollowHeldLink } from '../data/heldLink';
 import { ConnectionNotice } from './ConnectionNotice';
 
 /** Frames every route under `app/(app)`, and holds what runs for as long as someone is inside. */
 export function SignedInLayout() {
   useFollowHeldLink();
+  useTimezoneSync();
 
   return (
     <>
