@@ -3,9 +3,8 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync as holdSplash } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { KeyboardProvider } from '@/components/keyboard';
 import { fontAssets } from '@/components/typography';
 import { cancelAll } from '@/lib/cancelAll';
 import { i18n } from '@/lib/i18n';
@@ -34,9 +33,7 @@ export function Providers({ ports, children }: { ports: Ports; children: ReactNo
     <PortsContext value={ports}>
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
-          <GestureHandlerRootView>
-            <KeyboardProvider>{children}</KeyboardProvider>
-          </GestureHandlerRootView>
+          <KeyboardProvider>{children}</KeyboardProvider>
         </QueryClientProvider>
       </I18nextProvider>
     </PortsContext>
