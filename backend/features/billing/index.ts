@@ -1,0 +1,22 @@
+import type { Feature } from '@/backend/platform';
+
+import { eraseBilling, exportBilling } from './leaving';
+import { refundAbandonedMessages } from './ledger/messages';
+
+export const billingFeature: Feature = {
+  sweeps: [refundAbandonedMessages],
+  listeners: [exportBilling, eraseBilling],
+};
+
+export { balanceOf, noCredit, type CreditUse } from './ledger/balance';
+export {
+  refundMessage,
+  RESERVATION_MS,
+  reserveMessage,
+  settleMessage,
+  type Reservation,
+} from './ledger/messages';
+export { secondsToTalk, spendSeconds } from './ledger/seconds';
+export { validityFrom } from './purchases/rules';
+export { redeemReceipt } from './purchases/service';
+export { billingRouter } from './router';

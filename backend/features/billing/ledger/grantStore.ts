@@ -1,0 +1,56 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+
+import type { Database } from '@/backend/db/database';
+import { preparedOnce } from '@/backend/db/prepared';
+import type { Balance } from '@/schemas/billing';
+
+import { creditGrants, type Grant } from '../tables';
+
+const grantsExpiringAfter = preparedOnce((db) =>
+  db
+    .select()
+    .from(creditGrants)
+    .where(
+      and(
+        eq(creditGrants.userId, sql.placeholder('learnerId')),
+        gt(creditGrants.expiresAt, sql.placeholder('moment'))
+      )
+    )
+    .orderBy(creditGrants.expiresAt, creditGrants.product, creditGrants.id)
+    .prepare('grants_expiring_after')
+);
+
+/** Soonest expiry first. */
+export function findGrantsExpiringAfter(
+  db: Database,
+  learnerId: string,
+  moment: Date
+): Promise<Grant[]> {
+  return grantsExpiringAfter(db).execute({ learnerId, moment });
+}
+
+export async function insertGrant(
+  db: Database,
+  grant: typeof creditGrants.$inferInsert
+): Promise<void> {
+  await db.insert(creditGrants).values(grant).onConflictDoNothing();
+}
+
+export async function addToUsed(
+  db: Database,
+  grantId: string,
+  { voiceSeconds = 0, messages = 0 }: Partial<Balance>
+): Promise<void> {
+  await db
+    .update(creditGrants)
+    .set({
+      usedSeconds: sql`${creditGrants.usedSeconds} + ${voiceSeconds}`,
+      usedMessages: sql`${creditGrants.usedMessages} + ${messages}`,
+    })
+    .where(eq(creditGrants.id, grantId));
+}
+
+/** Their reservations and usage lines go with them. */
+export async function deleteGrantsOf(db: Database, learnerId: string): Promise<void> {
+  await db.delete(creditGrants).where(eq(creditGrants.userId, learnerId));
+}
