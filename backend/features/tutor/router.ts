@@ -1,0 +1,46 @@
+import type { Platform } from '@/backend/platform';
+import { notify } from '@/backend/realtime';
+import { learnerCall, router } from '@/backend/trpc';
+import { explainInSchema, inSessionSchema, sendSchema, startSessionSchema } from '@/schemas/tutor';
+
+import { hintsFor } from './hints';
+import { endSession, explainIn, startSession } from './sessions/service';
+import { readTranscript } from './transcripts/service';
+import { takeTurn } from './turns/service';
+
+function streamTo(platform: Platform, learnerId: string, clientId: string) {
+  let offset = 0;
+  return (text: string) => {
+    notify(platform, learnerId, { type: 'tutor.delta', clientId, text, offset });
+    offset += text.length;
+  };
+}
+
+export const tutorRouter = router({
+  start: learnerCall.input(startSessionSchema).mutation(async ({ ctx, input }) => {
+    const session = await startSession(ctx.platform, ctx.learner, input);
+    return readTranscript(ctx.platform, session);
+  }),
+
+  // It outlives its request on purpose: an answer that a bad link lost is there for the retry.
+  send: learnerCall.input(sendSchema).mutation(({ ctx: { platform, learner }, input }) =>
+    takeTurn(platform, learner, {
+      ...input,
+      inputMode: 'typed',
+      paidWith: 'message',
+      onDelta: streamTo(platform, learner.id, input.clientId),
+    })
+  ),
+
+  hints: learnerCall.input(inSessionSchema).mutation(async ({ ctx, input }) => ({
+    hints: await hintsFor(ctx.platform, ctx.learner, input.sessionId),
+  })),
+
+  explainIn: learnerCall
+    .input(explainInSchema)
+    .mutation(({ ctx, input }) => explainIn(ctx.platform, ctx.learner, input)),
+
+  end: learnerCall
+    .input(inSessionSchema)
+    .mutation(({ ctx, input }) => endSession(ctx.platform, ctx.learner.id, input.sessionId)),
+});

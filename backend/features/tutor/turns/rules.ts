@@ -1,0 +1,46 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+
+import type { InputMode, Turn } from '@/schemas/tutor';
+
+import type { SavedTurn } from '../transcripts/store';
+
+/** Bounds a transcript, which is always read whole. */
+export const MAX_TURNS_PER_SESSION = 1000;
+const MAX_SECONDS_PER_TURN = 60;
+
+export interface TurnRequest {
+  sessionId: string;
+  clientId: string;
+  text: string;
+  inputMode: InputMode;
+  /** With `seconds` the caller meters them, and records them as practice. Never from a client. */
+  paidWith: 'message' | 'seconds';
+  /** Lets new text under the last turn's `clientId` take that turn's place. */
+  mayReplace?: boolean;
+  /** For asking ahead, while the learner may yet go on: the turn is saved only after this. */
+  confirmed?: Promise<void>;
+  onDelta?: (text: string) => void;
+  signal?: AbortSignal;
+}
+
+export function toTurn({ learnerLine, tutorLine }: SavedTurn): Turn {
+  const { corrections, checked, howToSay } = learnerLine;
+  return {
+    reply: tutorLine.text,
+    corrections,
+    checked,
+    howToSay,
+    messages: [learnerLine, tutorLine],
+  };
+}
+
+export function replaces(request: TurnRequest, earlier: SavedTurn, turnCount: number): boolean {
+  const isNewText = request.text !== earlier.learnerLine.text;
+  return request.mayReplace === true && earlier.number === turnCount && isNewText;
+}
+
+/** The time spent on a message, with a cap so that a chat left open earns nothing. */
+export function chatSeconds(lastActiveAt: Date, now: Date): number {
+  const seconds = differenceInSeconds(now, lastActiveAt, { roundingMethod: 'round' });
+  return Math.min(Math.max(seconds, 0), MAX_SECONDS_PER_TURN);
+}
