@@ -1,6 +1,6 @@
 import { radius, space, TOUCH_TARGET } from '@/config/theme';
 import type { LangCode } from '@/domain/languages';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,7 +16,8 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
 
 export function Chip({ label, icon, lang, selected, style, ...rest }: ChipProps) {
   const styles = useStyles();
-  const tone = selected ? 'brand' : 'body';
+  const { colors, tones } = useTheme();
+  const color = selected ? tones.brand.onSolid : colors.body;
   const shownIcon = selected ? 'checkmark-outline' : icon;
 
   return (
@@ -26,8 +27,8 @@ export function Chip({ label, icon, lang, selected, style, ...rest }: ChipProps)
       style={[styles.chip, selected && styles.selected, style]}
       {...rest}
     >
-      {shownIcon && <Icon name={shownIcon} tone={tone} size={16} />}
-      <Text variant="small" weight="medium" tone={tone} lang={lang} style={styles.label}>
+      {shownIcon && <Icon name={shownIcon} color={color} size={16} />}
+      <Text variant="small" weight="medium" lang={lang} style={[styles.label, { color }]}>
         {label}
       </Text>
     </Touchable>
@@ -46,9 +47,9 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     paddingVertical: space.xs,
     borderRadius: radius.xxl,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.chipEdge,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.accent, backgroundColor: tones.brand.tint },
+  selected: { borderColor: tones.brand.solid, backgroundColor: tones.brand.solid },
   label: { flexShrink: 1 },
 }));

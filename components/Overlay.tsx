@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { column } from '@/config/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-interface OverlayProps {
+import { KeyboardAvoidingView } from './keyboard';
+import { Motion } from './Motion';
+
+export interface OverlayProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
@@ -27,19 +27,23 @@ export function Overlay({ isOpen, title, onClose, children }: OverlayProps) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.fill} onAccessibilityEscape={onClose}>
-        <Animated.View
-          entering={FadeIn.duration(150)}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-          style={[StyleSheet.absoluteFill, styles.scrim]}
-        />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
-          <View style={styles.stage}>{children}</View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.fill}>
+        <Motion effect="fadeIn" style={[StyleSheet.absoluteFill, styles.scrim]} />
+        <Outside onPress={onClose} />
+        <View style={styles.stage}>{children}</View>
+      </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** Catches taps beside the content. It is no button, so that it never takes the focus. */
+export function Outside({ onPress }: { onPress: () => void }) {
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={() => onPress()}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { radius } from '@/config/theme';
 import { useTheme } from '@/hooks/useTheme';
+
+import { Motion } from './Motion';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -16,7 +17,6 @@ interface ProgressBarProps {
 export function ProgressBar({ fraction, label, inverse }: ProgressBarProps) {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
-  const grow = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
 
   return (
     <View
@@ -28,8 +28,12 @@ export function ProgressBar({ fraction, label, inverse }: ProgressBarProps) {
       aria-valuenow={percent}
       style={[styles.bar, { backgroundColor: inverse ? colors.inverseLine : colors.line }]}
     >
-      <Animated.View
-        style={[styles.bar, { backgroundColor: inverse ? colors.inverse : colors.accent }, grow]}
+      <Motion
+        glideMs={300}
+        style={[
+          styles.bar,
+          { backgroundColor: inverse ? colors.inverse : colors.accent, width: `${percent}%` },
+        ]}
       />
     </View>
   );

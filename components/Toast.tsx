@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -11,6 +10,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
+import { Motion } from './Motion';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 4 * SECOND_MS;
@@ -49,12 +49,12 @@ export function ToastHost() {
   return (
     <View role="status" style={[styles.host, { top: insets.top + BELOW_HEADER }]}>
       {toast && (
-        <Animated.View entering={FadeInUp.duration(200)} style={styles.toast}>
+        <Motion effect="dropIn" style={styles.toast}>
           <Icon name={ICONS[toast.tone]} tone={toast.tone} />
           <Text variant="small" weight="medium" style={styles.message}>
             {toast.message}
           </Text>
-        </Animated.View>
+        </Motion>
       )}
     </View>
   );

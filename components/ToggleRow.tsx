@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { radius } from '@/config/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { ListRow, type ListRowProps } from './ListRow';
+import { Motion } from './Motion';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
@@ -20,9 +20,7 @@ interface ToggleRowProps extends Pick<
 /** The whole row is the switch, so that it is one large target with one name. */
 export function ToggleRow({ value, onChange, ...row }: ToggleRowProps) {
   const styles = useStyles();
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-  }));
+  const slide = { transform: [{ translateX: value ? THUMB_TRAVEL : 0 }] };
 
   return (
     <ListRow
@@ -31,7 +29,7 @@ export function ToggleRow({ value, onChange, ...row }: ToggleRowProps) {
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.trackOn]}>
-          <Animated.View style={[styles.thumb, slide]} />
+          <Motion glideMs={150} style={[styles.thumb, slide]} />
         </View>
       }
       {...row}

@@ -5,24 +5,34 @@ export interface Run {
   isChanged: boolean;
 }
 
-// Chinese and Japanese have no spaces, so each of their characters counts as a word. Elsewhere a
-// word keeps its marks: a Devanagari vowel sign cannot be drawn apart from its consonant.
-const TOKEN =
-  /(?:(?![\p{sc=Han}\u3040-\u30ff])[\p{L}\p{N}][\p{M}\p{Join_Control}]*)+|\s+|\S(?:\p{M}|\p{Emoji_Modifier}|\u200d\S)*/gu;
+// Chinese and Japanese have no spaces, so each of their characters counts as a word, as does each
+// sign. Elsewhere a word keeps its marks: a Devanagari vowel cannot be drawn apart from its letter.
+const WORD =
+  /(?:(?![\p{sc=Han}\u3040-\u30ff])[\p{L}\p{N}][\p{M}\p{Join_Control}]*)+|\S(?:\p{M}|\p{Emoji_Modifier}|\u200d\S)*/gu;
 
-function tokens(text: string): string[] {
-  return text.match(TOKEN) ?? [];
+/** Neighbouring changed words make one run, with the spaces between them. */
+function toRuns(text: string, changedFlags: boolean[]): Run[] {
+  const edges = [0];
+  for (const [position, { 0: word, index }] of [...text.matchAll(WORD)].entries()) {
+    if (!changedFlags[position]) continue;
+    if (!changedFlags[position - 1]) edges.push(index);
+    if (!changedFlags[position + 1]) edges.push(index + word.length);
+  }
+  return edges
+    .map((start, edge) => ({ text: text.slice(start, edges[edge + 1]), isChanged: edge % 2 === 1 }))
+    .filter((run) => run.text !== '');
 }
 
 /** Splits a sentence and its fix into runs that stayed and runs that changed. */
-export function markChanges(
-  original: string,
-  corrected: string
-): Record<'original' | 'corrected', Run[]> {
-  const changes = diffArrays(tokens(original), tokens(corrected));
-  const runsWithout = (side: 'added' | 'removed') =>
+export function markChanges(original: string, corrected: string) {
+  const changes = diffArrays(original.match(WORD) ?? [], corrected.match(WORD) ?? []);
+  const flagsWithout = (side: 'added' | 'removed') =>
     changes
       .filter((change) => !change[side])
-      .map(({ value, added, removed }) => ({ text: value.join(''), isChanged: added || removed }));
-  return { original: runsWithout('added'), corrected: runsWithout('removed') };
+      .flatMap(({ value, added, removed }) => value.map(() => added || removed));
+
+  return {
+    original: toRuns(original, flagsWithout('added')),
+    corrected: toRuns(corrected, flagsWithout('removed')),
+  };
 }

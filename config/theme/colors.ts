@@ -29,6 +29,7 @@ const lightColors = {
   body: '#1F2937',
   quiet: '#6B7280',
   fieldEdge: '#8B95A4',
+  chipEdge: '#D1D5DB',
   /** Bars and rings. Never text: it is 2.54:1 against white. */
   accent: '#10B981',
   ownBubble: '#2563EB',
@@ -73,6 +74,7 @@ const dark: Theme = {
     body: '#F3F4F6',
     quiet: '#9CA3AF',
     fieldEdge: '#6B7280',
+    chipEdge: '#374151',
     mistakeMark: '#4A1D24',
     fixMark: '#0A3D30',
   },

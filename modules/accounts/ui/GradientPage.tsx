@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollingBody } from '@/components/ScreenBody';
 import { gradients, type GradientName } from '@/config/theme';
+import { themedStyles } from '@/hooks/useTheme';
 
 interface GradientPageProps {
   gradient: GradientName;
@@ -14,6 +15,7 @@ interface GradientPageProps {
 }
 
 export function GradientPage({ gradient, header, footer, children }: GradientPageProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <LinearGradient
@@ -23,9 +25,13 @@ export function GradientPage({ gradient, header, footer, children }: GradientPag
     >
       <StatusBar style="light" />
       {header}
-      <ScrollingBody footer={footer} bottomInset={insets.bottom}>
+      <ScrollingBody footer={footer} footerStyle={styles.footer} bottomInset={insets.bottom}>
         {children}
       </ScrollingBody>
     </LinearGradient>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  footer: { backgroundColor: colors.veil },
+}));

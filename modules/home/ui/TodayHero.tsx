@@ -6,11 +6,14 @@ import { Hero } from '@/components/Hero';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { radius, space } from '@/config/theme';
+import { countCharacters } from '@/domain/text';
 import { useProfile } from '@/hooks/useProfile';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { greetingIn } from '../logic/greeting';
 import { LanguageSwitcher } from './LanguageSwitcher';
+
+const SHORT_NAME_MAX = 12;
 
 interface TodayHeroProps {
   /** Missing until the first answer has come. */
@@ -21,10 +24,16 @@ export function TodayHero({ today }: TodayHeroProps) {
   const styles = useStyles();
   const { t } = useTranslation('home');
   const { displayName, activeLang } = useProfile();
+  const isNameLong = countCharacters(displayName) > SHORT_NAME_MAX;
 
   return (
     <Hero>
-      <Text variant="title" tone="inverse" lang={activeLang} headingLevel={2}>
+      <Text
+        variant={isNameLong ? 'subheading' : 'title'}
+        tone="inverse"
+        lang={activeLang}
+        headingLevel={2}
+      >
         {greetingIn(activeLang, displayName)}
       </Text>
       <LanguageSwitcher />

@@ -25,22 +25,7 @@ export function DeleteAccountScreen() {
   });
 
   return (
-    <Screen
-      title={t('deletion.title')}
-      backTo="/settings"
-      footer={
-        <>
-          <ErrorNotice error={deletion.error} />
-          <Button
-            tone="danger"
-            label={t('deletion.action')}
-            disabled={!deleteAccountSchema.safeParse({ confirmation }).success}
-            busy={deletion.isPending}
-            onPress={() => deletion.mutate(confirmation)}
-          />
-        </>
-      }
-    >
+    <Screen title={t('deletion.title')} backTo="/settings">
       <Section title={t('deletion.heading')}>
         <Text>{t('deletion.removed')}</Text>
         <Text>{t('deletion.anonymised')}</Text>
@@ -56,6 +41,14 @@ export function DeleteAccountScreen() {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+      />
+      <ErrorNotice error={deletion.error} />
+      <Button
+        tone="danger"
+        label={t('deletion.action')}
+        disabled={!deleteAccountSchema.safeParse({ confirmation }).success}
+        busy={deletion.isPending}
+        onPress={() => deletion.mutate(confirmation)}
       />
     </Screen>
   );

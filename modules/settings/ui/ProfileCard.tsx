@@ -17,7 +17,7 @@ export function ProfileCard() {
     <PressableCard onPress={() => router.push('/settings/profile')} style={styles.card}>
       <Avatar person={profile} size={64} />
       <View style={styles.words}>
-        <Text variant="subheading" tone="heading">
+        <Text variant="subheading" tone="heading" numberOfLines={1}>
           {profile.displayName}
         </Text>
         <Text variant="small" tone="quiet" numberOfLines={1}>

@@ -5,7 +5,7 @@ import { LEVEL_CHOICES } from '@/components/choices';
 import { ListGroup } from '@/components/ListGroup';
 import { SegmentedSwitch } from '@/components/SegmentedSwitch';
 import { Text } from '@/components/Text';
-import { space } from '@/config/theme';
+import { space, TOUCH_TARGET } from '@/config/theme';
 import { LANG_CODES, type LangCode } from '@/domain/languages';
 import type { Level } from '@/domain/levels';
 import type { Course } from '@/schemas/accounts';
@@ -70,7 +70,13 @@ function LevelPicker({ course, onChange }: { course: Course; onChange: (level: L
 }
 
 const styles = StyleSheet.create({
-  // Narrow, so that six full-size targets fit on one line of the smallest phone.
-  picker: { gap: space.sm, paddingHorizontal: 6, paddingBottom: space.md },
-  meaning: { paddingHorizontal: 10 },
+  // The smallest phone gives up its margin, so that six full-size targets stay on one line.
+  picker: {
+    alignSelf: 'center',
+    width: '91%',
+    minWidth: LEVEL_CHOICES.length * TOUCH_TARGET + space.xs,
+    gap: space.sm,
+    paddingBottom: space.md,
+  },
+  meaning: { paddingHorizontal: space.xs },
 });

@@ -1,29 +1,44 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ChoiceRow } from '@/components/ChoiceRow';
+import { toggled } from '@/components/choices';
 import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { space } from '@/config/theme';
+import { LANG_CODES } from '@/domain/languages';
 
 import { InterestsField } from '../fields/InterestsField';
+import { LanguageRow } from '../fields/LanguageRow';
 import { LearningField } from '../fields/LearningField';
 import { NameField } from '../fields/NameField';
-import { SpokenField } from '../fields/SpokenField';
 import type { FieldProps } from '../fields/useProfileForm';
 
 function AboutStep(props: FieldProps) {
   const { t } = useTranslation('accounts');
+  const { spokenLangs } = props.draft;
   return (
     <>
       <Card>
         <NameField {...props} />
       </Card>
-      <Card>
-        <Text variant="small" weight="medium">
+      <View role="group" aria-label={t('fields.spoken')} style={{ gap: space.sm }}>
+        <Text weight="semibold" tone="inverse" headingLevel={2}>
           {t('fields.spoken')}
         </Text>
-        <SpokenField {...props} />
-      </Card>
+        <ListGroup>
+          {LANG_CODES.map((lang) => (
+            <LanguageRow
+              key={lang}
+              lang={lang}
+              selected={spokenLangs.includes(lang)}
+              onPress={() => props.change({ spokenLangs: toggled(spokenLangs, lang) })}
+            />
+          ))}
+        </ListGroup>
+      </View>
     </>
   );
 }
@@ -35,6 +50,7 @@ function InterestsStep(props: FieldProps) {
     <>
       <InterestsField {...props} />
       <ListGroup>
+        <ListRow title={t('onboarding.model')} subtitle={t('onboarding.modelNotice')} />
         <ChoiceRow
           role="checkbox"
           title={t('onboarding.adult')}
@@ -43,9 +59,6 @@ function InterestsStep(props: FieldProps) {
           onPress={() => props.change({ isAdult: !isAdult })}
         />
       </ListGroup>
-      <Text variant="small" tone="inverse">
-        {t('onboarding.modelNotice')}
-      </Text>
     </>
   );
 }
