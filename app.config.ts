@@ -1,6 +1,64 @@
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
+import { gradients } from './config/theme';
+import { LANG_CODES } from './domain/languages';
+
 const APP_ID = 'com.saywren.app';
+const [BRAND_GROUND] = gradients.green;
+
+const PERMISSION_TEXTS = {
+  microphone: 'Saywren uses the microphone so that Wren and your partners can hear you speak.',
+  speechRecognition:
+    'Saywren turns your speech into captions so that Wren can answer and correct it.',
+  photos: 'Saywren uses the photo that you choose as your profile picture.',
+};
+
+// Expo's template and some libraries ask for these, and nothing in the app needs them.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+const plugins: ExpoConfig['plugins'] = [
+  ['expo-router', { sitemap: false }],
+  [
+    'expo-splash-screen',
+    { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_GROUND },
+  ],
+  ['expo-localization', { supportedLocales: LANG_CODES }],
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-image-picker',
+    {
+      photosPermission: PERMISSION_TEXTS.photos,
+      cameraPermission: false,
+      // `false` here would take the microphone from the whole app.
+      microphonePermission: PERMISSION_TEXTS.microphone,
+    },
+  ],
+  [
+    'expo-speech-recognition',
+    {
+      microphonePermission: PERMISSION_TEXTS.microphone,
+      speechRecognitionPermission: PERMISSION_TEXTS.speechRecognition,
+    },
+  ],
+  [
+    'react-native-audio-api',
+    {
+      iosBackgroundMode: true,
+      iosMicrophonePermission: PERMISSION_TEXTS.microphone,
+      androidPermissions: ['android.permission.RECORD_AUDIO'],
+      // Ours is in native/ongoing-call.
+      androidForegroundService: false,
+      disableFFmpeg: true,
+      disableStaticExternalLibs: true,
+    },
+  ],
+];
 
 function setting(name: string): string | undefined {
   const value = process.env[name]?.trim();
@@ -23,10 +81,27 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  web: { output: 'single' },
-  plugins: [['expo-router', { sitemap: false }]],
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_GROUND,
+    },
+    // Cached chats would otherwise outlive a sign-out, in a backup.
+    allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins,
   extra: {
     serverUrl: serverOrigin(),
     googleClientIds: {

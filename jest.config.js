@@ -1,16 +1,29 @@
-/** @type {import('jest').Config} */
-module.exports = {
-  testTimeout: 60_000,
-  projects: [
-    {
-      displayName: 'node',
-      testMatch: ['**/tests/**/*.test.ts', '!**/*.native.test.ts'],
-      modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.ts'],
-      transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      // jose ships only as an ES module.
-      transformIgnorePatterns: ['/node_modules/(?!jose/)'],
-    },
-  ],
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };
+
+const node = {
+  ...shared,
+  displayName: 'node',
+  testMatch: ['**/tests/**/*.test.ts', '!**/*.native.test.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpJest.ts'],
+  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // jose ships only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['**/tests/**/*.native.test.ts?(x)'],
+  setupFiles: ['<rootDir>/tests/native/support/setUpPhone.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@?expo|@shopify/|standard-navigation/)',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+/** @type {import('jest').Config} */
+module.exports = { testTimeout: 60_000, projects: [node, phone('ios'), phone('android')] };

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-/** Runs the Expo CLI with no network and no `.env`, and returns what it printed. */
+/** Runs the Expo CLI with no network, and returns what it printed. */
 export async function runExpo(
   args: string[],
   environment: Record<string, string> = {}
@@ -10,8 +10,6 @@ export async function runExpo(
     ...process.env,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
-    EXPO_NO_DOTENV: '1',
-    SAYWREN_SERVER_URL: undefined,
     ...environment,
   };
   const { stdout } = await promisify(execFile)('npx', ['expo', ...args], { env });

@@ -10,6 +10,10 @@ declare module 'i18next' {
   }
 }
 
+// Hermes has no `Intl.PluralRules`. Browsers do, and this line is left out of their bundle.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+if (process.env.EXPO_OS !== 'web') require('intl-pluralrules');
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

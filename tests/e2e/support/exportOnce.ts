@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpo } from '@/scripts/expo';
+import { exportWeb } from '@/scripts/web/exportWeb';
 
 /** Exports the dev app for the web, unless `E2E_WEB_ROOT` names an export to use again. */
 export default async function exportOnce() {
@@ -9,8 +9,6 @@ export default async function exportOnce() {
   if (named && existsSync(named)) return;
 
   const webRoot = path.resolve(named ?? '.cache/e2e-web');
-  await runExpo(['export', '--platform', 'web', '--output-dir', webRoot, 'dev/app'], {
-    SAYWREN_GOOGLE_WEB_CLIENT_ID: 'saywren-e2e',
-  });
+  await exportWeb('dev/app', webRoot, { SAYWREN_GOOGLE_WEB_CLIENT_ID: 'saywren-e2e' });
   process.env.E2E_WEB_ROOT = webRoot;
 }
