@@ -9,6 +9,8 @@ import { startServer, type RunningServer } from '@/backend/server';
 import { createDevRoutes } from './routes';
 import type { MovableClock } from './stand-ins/clock';
 import { createMailbox, type Mailbox } from './stand-ins/mailbox';
+import { startStandInSpeech, type StandInSpeech } from './stand-ins/speech';
+import { standInReceipts } from './stand-ins/store/receipts';
 import { startStandInTutor, type Pace, type StandInTutor } from './stand-ins/tutor';
 import { isTestLogin, TEST_LOGINS } from './testLogins';
 
@@ -39,6 +41,7 @@ export interface DevServer extends RunningServer {
   clock: MovableClock;
   mailbox: Mailbox;
   tutor: StandInTutor;
+  speech: StandInSpeech;
   /** Moves the clock, and runs what falls due. */
   advance: (ms: number) => Promise<void>;
 }
@@ -54,10 +57,15 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const given = withoutBlanks(options.environment);
   const mailbox = createMailbox(options.onMail);
   const tutor = await startStandInTutor({ pace: options.tutorPace });
+  const speech = await startStandInSpeech();
 
   const tutorIsStandIn = !given.TUTOR_URL;
-  const standInSettings = tutorIsStandIn ? { TUTOR_URL: tutor.url, TUTOR_MODEL: 'stand-in' } : {};
-  const settings = readSettings({ ...DEV_SETTINGS, ...standInSettings, ...given });
+  const settings = readSettings({
+    ...DEV_SETTINGS,
+    ...(tutorIsStandIn && { TUTOR_URL: tutor.url, TUTOR_MODEL: 'stand-in' }),
+    ...(!given.SPEECH_URL && speech.settings),
+    ...given,
+  });
   const real = await connectAdapters(settings, clock);
 
   const server = await startServer({
@@ -66,6 +74,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     ports: {
       ...real,
       mailer: given.SMTP_URL ? exceptForTestLogins(real.mailer, mailbox) : mailbox,
+      receipts: standInReceipts,
       ...options.ports,
     },
     logger: options.logger ?? createLogger(settings.LOG_LEVEL),
@@ -80,7 +89,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   async function stop(): Promise<void> {
     await server.stop();
     await tutor.close();
+    await speech.close();
   }
 
-  return { ...server, clock, mailbox, tutor, advance, stop };
+  return { ...server, clock, mailbox, tutor, speech, advance, stop };
 }

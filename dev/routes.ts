@@ -9,6 +9,7 @@ import { SECOND_MS } from '@/domain/durations';
 import { emailSchema } from '@/schemas/accounts';
 
 import type { Mailbox } from './stand-ins/mailbox';
+import { createStoreRoutes } from './stand-ins/store/routes';
 import { TEST_LOGINS } from './testLogins';
 
 const advanceSchema = z.object({ advanceSeconds: z.number().min(0).max(1e9) });
@@ -31,6 +32,7 @@ const allowSameHost = cors({
 export function createDevRoutes({ mailbox, tutorIsStandIn, advance }: DevTools): Hono<HttpEnv> {
   const routes = new Hono<HttpEnv>();
   routes.use(allowSameHost);
+  routes.route('/', createStoreRoutes());
 
   routes.get('/dev/info', (c) => c.json({ tutorIsStandIn }));
   routes.get('/dev/logins', (c) => c.json(Object.values(TEST_LOGINS)));

@@ -1,8 +1,12 @@
 import * as z from 'zod';
 
+import type { BillingServerEvent } from './billing';
 import { matchClientEvents, type MatchServerEvent } from './matching';
+import type { ProgressServerEvent } from './progress';
 import type { RefusalBody } from './refusal';
 import { roomClientEvents, type RoomServerEvent } from './rooms';
+import type { TutorServerEvent } from './tutor';
+import { voiceClientEvents, type VoiceServerEvent } from './voice';
 
 /** The first byte of a binary frame. */
 export const FrameChannel = { roomAudio: 1, tutorVoice: 2 } as const;
@@ -21,6 +25,7 @@ export const clientEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('heartbeat') }),
   ...matchClientEvents,
   ...roomClientEvents,
+  ...voiceClientEvents,
 ]);
 
 /** An event as the app writes it. */
@@ -34,6 +39,10 @@ export type ServerEvent =
   | { type: 'profile.changed' }
   | ({ type: 'refused'; eventType: string | null; clientId?: string } & RefusalBody)
   | MatchServerEvent
-  | RoomServerEvent;
+  | RoomServerEvent
+  | BillingServerEvent
+  | ProgressServerEvent
+  | VoiceServerEvent
+  | TutorServerEvent;
 
 export type EventOf<Event, Type> = Extract<Event, { type: Type }>;

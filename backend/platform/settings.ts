@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { LANG_CODES, type LangCode } from '@/domain/languages';
 import { emailSchema } from '@/schemas/accounts';
 
 function address(protocol: RegExp, example: string) {
@@ -25,6 +26,29 @@ const emailAddress = z
   .refine((text) => emailSchema.safeParse(text).success, 'must be a list of email addresses')
   .pipe(emailSchema);
 
+const VOICES_FORMAT = 'must look like en=af_heart,es=ef_dora';
+
+const voiceByLanguage = z
+  .string()
+  .transform((text) =>
+    text
+      .split(',')
+      .filter(Boolean)
+      .map((pair) => pair.split('='))
+  )
+  .pipe(
+    z.array(
+      z.tuple(
+        [
+          z.string().trim().toLowerCase().pipe(z.enum(LANG_CODES, VOICES_FORMAT)),
+          z.string(VOICES_FORMAT).trim().min(1, VOICES_FORMAT),
+        ],
+        VOICES_FORMAT
+      )
+    )
+  )
+  .transform((pairs): Partial<Record<LangCode, string>> => Object.fromEntries(pairs));
+
 const settingsSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?:$/, 'postgres://user:password@host/database'),
   HOST: z.string().default('0.0.0.0'),
@@ -37,6 +61,10 @@ const settingsSchema = z.object({
   TUTOR_URL: address(/^https?:$/, 'http://localhost:11434/v1'),
   TUTOR_MODEL: z.string(),
   TUTOR_API_KEY: z.string().optional(),
+  SPEECH_URL: address(/^https?:$/, 'http://localhost:8880/v1').optional(),
+  SPEECH_MODEL: z.string().default('tts-1'),
+  SPEECH_API_KEY: z.string().optional(),
+  SPEECH_VOICES: voiceByLanguage.prefault(LANG_CODES.map((lang) => `${lang}=alloy`).join()),
   GOOGLE_CLIENT_IDS: listOf(z.string()),
   MODERATOR_EMAILS: listOf(emailAddress),
   SIGN_INS_PER_IP_HOUR: wholeNumber(1, 1e9).default(30),
@@ -61,5 +89,5 @@ export function readSettings(environment: Environment): Settings {
     const name = String(path[0]);
     return name in given ? `${name} ${message}` : `${name} is not set`;
   });
-  throw new Error(`${problems.join('; ')} (see .env.example)`);
+  throw new Error(`${[...new Set(problems)].join('; ')} (see .env.example)`);
 }
