@@ -1,1 +1,2 @@
+export { startStandInSpeech, type StandInSpeech } from './server';
 export { synthesise } from './synthesise';

@@ -1,0 +1,95 @@
+import { requireOpenSession, requireSession, type Session } from '@/backend/features/tutor';
+import { Refusal, type Platform } from '@/backend/platform';
+import type { Connection } from '@/backend/realtime';
+import type { LineToSay, VoiceServerEvent } from '@/schemas/voice';
+
+import { closeMeter, meterTopic } from '../meter/ending';
+import { advanceMeter, openMeter, rejoinMeter } from '../meter/service';
+import type { Meter } from '../meter/store';
+import { noCall } from '../meter/turns';
+import { utterFreeLine } from '../speech/freeLines';
+import { createSpeechOutlet } from '../speech/outlet';
+import { createConversation, type Conversation } from './conversation';
+
+export type Device = Awaited<ReturnType<typeof attachDevice>>;
+
+/** What one socket can do with Wren's voice: hold a call, and have lines said. */
+export async function attachDevice(platform: Platform, connection: Connection) {
+  const learnerId = connection.learner.id;
+  const outlet = createSpeechOutlet(connection);
+  let call: Conversation | undefined;
+
+  function fallSilent(): void {
+    outlet.stop();
+    call?.dropDraft();
+  }
+
+  function tell(event: VoiceServerEvent): void {
+    if (event.type === 'voice.ended' && event.sessionId === call?.sessionId) {
+      fallSilent();
+      call = undefined;
+    }
+    connection.send(event);
+  }
+
+  function enter(session: Session): void {
+    if (call?.sessionId === session.id) return;
+    fallSilent();
+    call = createConversation(platform, { connection, session, outlet });
+  }
+
+  async function advance(state?: Meter['state']): Promise<void> {
+    if (call) await advanceMeter(platform, connection, state);
+  }
+
+  async function pause(): Promise<void> {
+    fallSilent();
+    await advance('paused');
+  }
+
+  async function closeOnceSaved({ sessionId, settled }: Conversation): Promise<void> {
+    await settled();
+    await closeMeter(platform, { learnerId, sessionId, connectionId: connection.id }, 'hungUp');
+  }
+
+  const unsubscribe = await meterTopic.subscribe(platform, connection.id, tell);
+
+  return {
+    advance,
+    pause,
+    hush: () => outlet.stop(),
+
+    async start(sessionId: string): Promise<void> {
+      const session = await requireOpenSession(platform, learnerId, sessionId);
+      if (session.kind !== 'voice') throw new Refusal('BAD_REQUEST', 'voice:refusals.notACall');
+      await openMeter(platform, connection, session);
+      enter(session);
+    },
+
+    async rejoin(sessionId: string): Promise<void> {
+      const session = await requireSession(platform, learnerId, sessionId);
+      if (await rejoinMeter(platform, connection, session)) enter(session);
+      else tell({ type: 'voice.ended', sessionId, reason: 'dropped' });
+    },
+
+    requireCall(): Conversation {
+      if (!call) throw noCall();
+      return call;
+    },
+
+    async hangUp(): Promise<void> {
+      await pause();
+      if (call) platform.inBackground(closeOnceSaved(call));
+    },
+
+    async say(line: LineToSay, clientId: string): Promise<void> {
+      outlet.play(await utterFreeLine(platform, learnerId, line), clientId);
+    },
+
+    /** The meter needs no stopping: it counts only up to a sign of life. */
+    detach(): void {
+      unsubscribe();
+      fallSilent();
+    },
+  };
+}
