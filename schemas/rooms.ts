@@ -122,6 +122,7 @@ export type RoomServerEvent =
   | {
       type: 'room.joined';
       roomId: string;
+      clientId?: string;
       room: RoomView;
       messages: RoomMessage[];
       elapsedMs: number;

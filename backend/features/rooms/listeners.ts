@@ -1,0 +1,35 @@
+import { accessEnded, erasingAccount, exportingAccount } from '../accounts';
+import { blockAdded, findingContacts, gatheringEvidence } from '../safety';
+import { deleteMessagesWrittenBy, lastMessagesBetween, messagesWrittenBy } from './chat/store';
+import { deleteTracesOf, listedRoomsHostedBy, roomsVisitedBy } from './directory/store';
+import { changeRoom } from './seats/change';
+import { giveUpSeats } from './seats/service';
+import { seatsOf } from './seats/store';
+
+export const roomListeners = [
+  blockAdded.listen(async (tx, { blockerId, blockedId }) => {
+    // The rooms of either, since one of them may be joining the other's at this moment.
+    const stays = await seatsOf(tx.db, [blockerId, blockedId]);
+    for (const roomId of new Set(stays.map((stay) => stay.roomId))) await changeRoom(tx, roomId);
+  }),
+
+  findingContacts.listen(({ db }, { targetId }) => listedRoomsHostedBy(db, targetId)),
+
+  gatheringEvidence.listen(({ db }, { reporterId, targetId, limit }) =>
+    lastMessagesBetween(db, reporterId, targetId, limit)
+  ),
+
+  accessEnded.listen((tx, { learnerId }) => giveUpSeats(tx, learnerId, { reason: 'left' })),
+
+  exportingAccount.listen(async ({ db }, { learnerId }) => ({
+    roomsVisited: await roomsVisitedBy(db, learnerId),
+    roomMessages: await messagesWrittenBy(db, learnerId),
+  })),
+
+  erasingAccount.listen(async (tx, { learnerId }) => {
+    // A join that was under way when access ended may have taken a seat since.
+    await giveUpSeats(tx, learnerId, { reason: 'left' });
+    await deleteTracesOf(tx.db, learnerId);
+    await deleteMessagesWrittenBy(tx.db, learnerId);
+  }),
+];

@@ -1,0 +1,14 @@
+import type { LangCode } from './languages';
+import type { Level } from './levels';
+
+interface Speaker {
+  spokenLangs: LangCode[];
+  learning: { lang: LangCode; level: Level }[];
+}
+
+/** The level at which someone meets partners. A language that they speak counts as C2. */
+export function levelIn({ learning, spokenLangs }: Speaker, lang: LangCode): Level | undefined {
+  const course = learning.find((learned) => learned.lang === lang);
+  if (course) return course.level;
+  return spokenLangs.includes(lang) ? 'C2' : undefined;
+}
