@@ -1,7 +1,10 @@
 import type { Feature } from '../platform';
 import { accountsFeature } from './accounts';
 import { billingFeature } from './billing';
+import { matchingFeature } from './matching';
 import { progressFeature } from './progress';
+import { roomsFeature } from './rooms';
+import { safetyFeature } from './safety';
 import { tutorFeature } from './tutor';
 import { voiceFeature } from './voice';
 
@@ -11,4 +14,7 @@ export const features: Feature[] = [
   progressFeature,
   tutorFeature,
   voiceFeature,
+  safetyFeature,
+  roomsFeature,
+  matchingFeature,
 ];

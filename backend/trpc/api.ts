@@ -2,7 +2,10 @@ import { accountRouter, profileRouter } from '../features/accounts';
 import { billingRouter } from '../features/billing';
 import { historyRouter } from '../features/history';
 import { homeRouter } from '../features/home';
+import { matchingRouter } from '../features/matching';
 import { progressRouter } from '../features/progress';
+import { roomsRouter } from '../features/rooms';
+import { safetyRouter } from '../features/safety';
 import { tutorRouter } from '../features/tutor';
 import { voiceRouter } from '../features/voice';
 import { router } from '.';
@@ -12,8 +15,11 @@ export const api = router({
   billing: billingRouter,
   history: historyRouter,
   home: homeRouter,
+  matching: matchingRouter,
   profile: profileRouter,
   progress: progressRouter,
+  rooms: roomsRouter,
+  safety: safetyRouter,
   tutor: tutorRouter,
   voice: voiceRouter,
 });
