@@ -4,8 +4,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { StandInLabel } from './StandInLabel';
 import { TestLogins } from './TestLogins';
+import { TypedSpeechBand } from './TypedSpeechBand';
 
 const TUTOR_SCREEN = /^\/(tutor|chat|voice|lessons?)\b/;
+const SPEAKING_SCREEN = /^\/(voice\b|lessons\/)/;
 
 /** The dev entry's own bands, above and below the app, where they cover none of it. */
 export function DevFrame({ children }: PropsWithChildren) {
@@ -14,6 +16,7 @@ export function DevFrame({ children }: PropsWithChildren) {
     <SafeAreaProvider>
       <StandInLabel isTutorInView={TUTOR_SCREEN.test(pathname)} />
       {children}
+      <TypedSpeechBand isOffered={SPEAKING_SCREEN.test(pathname)} />
       <TestLogins isOffered={pathname === '/welcome'} />
     </SafeAreaProvider>
   );

@@ -2,16 +2,13 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 
-import { devicePorts } from '@/lib/adapters';
-import type { Ports } from '@/lib/ports';
 import { Root } from '@/Root';
 
 import { DevFrame } from './DevFrame';
-
-const ports: Ports = { ...devicePorts };
+import { devPorts } from './ports';
 
 function SaywrenDev() {
-  return <Root ports={ports} wrapper={DevFrame} />;
+  return <Root ports={devPorts} wrapper={DevFrame} />;
 }
 
 registerRootComponent(SaywrenDev);

@@ -5,6 +5,8 @@ import { createRealtime } from '@/lib/realtime';
 
 import { callAudio } from './callAudio';
 import { network } from './network';
+import { recogniser } from './recogniser';
+import { speaker } from './speaker';
 import { tokenStore } from './tokenStore';
 
 const socketUrl = serverAddress('/ws').replace(/^http/, 'ws');
@@ -15,5 +17,7 @@ export const devicePorts: Ports = {
   clock: systemClock,
   network,
   realtime: createRealtime({ clock: systemClock, openSocket: () => new WebSocket(socketUrl) }),
+  recogniser,
+  speaker,
   tokenStore,
 };

@@ -5,6 +5,8 @@ import type { Clock } from '@/domain/clock';
 import type { CallAudio } from './callAudio';
 import type { Network } from './network';
 import type { Realtime } from './realtime';
+import type { Recogniser } from './recogniser';
+import type { Speaker } from './speaker';
 import type { TokenStore } from './tokenStore';
 
 /** All that the app needs from outside itself. An entry point chooses what stands behind each. */
@@ -13,6 +15,8 @@ export interface Ports {
   clock: Clock;
   network: Network;
   realtime: Realtime;
+  recogniser: Recogniser;
+  speaker: Speaker;
   tokenStore: TokenStore;
 }
 
