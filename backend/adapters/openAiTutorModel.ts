@@ -1,8 +1,10 @@
-import OpenAI, { APIConnectionError, APIError, RateLimitError } from 'openai';
+import { APIConnectionError, APIError, RateLimitError, type OpenAI } from 'openai';
 
 import { ModelError, type ModelRequest, type TutorModel } from '@/backend/ports/tutorModel';
-import type { Cancel, Clock } from '@/domain/clock';
+import type { Clock } from '@/domain/clock';
 import { SECOND_MS } from '@/domain/durations';
+
+import { connectOpenAi, createStallTimer } from './openAiClient';
 
 const DEFAULT_STALL_MS = 30 * SECOND_MS;
 
@@ -29,7 +31,7 @@ interface OpenAiTutorModelOptions {
 
 export function createOpenAiTutorModel(options: OpenAiTutorModelOptions): TutorModel {
   const { model, clock, stallMs = DEFAULT_STALL_MS } = options;
-  const client = connect(options);
+  const client = connectOpenAi(options);
 
   return {
     async *stream(request) {
@@ -51,20 +53,6 @@ export function createOpenAiTutorModel(options: OpenAiTutorModelOptions): TutorM
       }
     },
   };
-}
-
-function connect({ url, apiKey }: OpenAiTutorModelOptions): OpenAI {
-  // Given no address, the library would send learners' text to OpenAI's own host.
-  if (!/^https?:\/\/\S+$/.test(url)) throw new Error('TUTOR_URL must be an http(s) address');
-  return new OpenAI({
-    baseURL: url,
-    // The library insists on a key, and local servers ignore it.
-    apiKey: apiKey || 'none',
-    organization: null,
-    project: null,
-    maxRetries: 0,
-    logLevel: 'off',
-  });
 }
 
 function toBody(model: string, request: ModelRequest): OpenAI.ChatCompletionCreateParamsStreaming {
@@ -99,20 +87,6 @@ async function* readToFinish(chunks: AsyncIterable<OpenAI.ChatCompletionChunk>, 
   if (!finishReason) throw new ModelError('interrupted');
   if (finishReason === 'length') throw new ModelError('outOfTokens');
   if (finishReason === 'content_filter') throw new ModelError('refused');
-}
-
-function createStallTimer(clock: Clock, stallMs: number) {
-  const controller = new AbortController();
-  const start = (): Cancel => clock.after(stallMs, () => controller.abort());
-  let cancel = start();
-  return {
-    signal: controller.signal,
-    cancel: () => cancel(),
-    restart() {
-      cancel();
-      cancel = start();
-    },
-  };
 }
 
 function toModelError(error: unknown): ModelError {
