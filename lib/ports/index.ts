@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import type { Clock } from '@/domain/clock';
 
+import type { Billing } from './billing';
 import type { CallAudio } from './callAudio';
 import type { Network } from './network';
 import type { Realtime } from './realtime';
@@ -11,6 +12,8 @@ import type { TokenStore } from './tokenStore';
 
 /** All that the app needs from outside itself. An entry point chooses what stands behind each. */
 export interface Ports {
+  /** Missing in a build with no store, where nothing can be bought. */
+  billing?: Billing;
   callAudio: CallAudio;
   clock: Clock;
   network: Network;

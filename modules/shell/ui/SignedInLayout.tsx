@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useTimezoneSync } from '@/modules/accounts';
+import { useCreditSync } from '@/modules/billing';
+import { BadgeCelebration, useProgressSync } from '@/modules/progress';
 
 import { useFollowHeldLink } from '../data/heldLink';
 import { ConnectionNotice } from './ConnectionNotice';
@@ -10,6 +12,8 @@ import { ConnectionNotice } from './ConnectionNotice';
 export function SignedInLayout() {
   useFollowHeldLink();
   useTimezoneSync();
+  useCreditSync();
+  useProgressSync();
 
   return (
     <>
@@ -19,6 +23,7 @@ export function SignedInLayout() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" />
         </Stack>
+        <BadgeCelebration />
       </SafeAreaProvider>
     </>
   );
