@@ -1,0 +1,1 @@
+export { TutorChatScreen as default } from '@/modules/tutor';

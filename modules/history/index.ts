@@ -1,0 +1,2 @@
+export { HistoryScreen } from './ui/HistoryScreen';
+export { SessionDetailScreen } from './ui/SessionDetailScreen';

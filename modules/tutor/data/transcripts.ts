@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { isRefusal } from '@/lib/api';
+import type { Transcript, Turn } from '@/schemas/tutor';
+import { queryClient, trpc } from '@/state/server';
+
+import { withTurn } from '../logic/transcript';
+
+export function useTranscript(id: string) {
+  const { data, error, refetch } = useQuery(trpc.history.get.queryOptions({ id }));
+  // The cache may still hold a session that the server has since let go.
+  return { data, error, refetch, isGone: isRefusal(error, 'server:refusals.notFound') };
+}
+
+export async function changeTranscript(
+  id: string,
+  change: (transcript: Transcript) => Transcript
+): Promise<void> {
+  const queryKey = trpc.history.get.queryKey({ id });
+  if (!queryClient.getQueryData(queryKey)) return;
+
+  // A read that set out before the change would undo it.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (transcript) => transcript && change(transcript));
+}
+
+/** Adds the turn on the device, so that a long transcript is not fetched again for each. */
+export function cacheTurn(sessionId: string, turn: Turn): Promise<void> {
+  return changeTranscript(sessionId, (transcript) => withTurn(transcript, turn));
+}
