@@ -12,3 +12,8 @@ export function levelIn({ learning, spokenLangs }: Speaker, lang: LangCode): Lev
   if (course) return course.level;
   return spokenLangs.includes(lang) ? 'C2' : undefined;
 }
+
+/** The languages in which someone has a level, those that they are learning first. */
+export function languagesOf({ learning, spokenLangs }: Speaker): LangCode[] {
+  return [...new Set([...learning.map(({ lang }) => lang), ...spokenLangs])];
+}

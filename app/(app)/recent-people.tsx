@@ -1,0 +1,1 @@
+export { RecentPeopleScreen as default } from '@/modules/safety';

@@ -1,0 +1,153 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Avatar } from '@/components/Avatar';
+import { Bubble } from '@/components/Bubble';
+import { Button } from '@/components/Button';
+import { Composer } from '@/components/Composer';
+import { MessageList } from '@/components/MessageList';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { space, TOUCH_TARGET } from '@/config/theme';
+import type { LangCode } from '@/domain/languages';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useNameOf } from '@/hooks/useNameOf';
+import { useProfile } from '@/hooks/useProfile';
+import type { Person } from '@/schemas/accounts';
+import { ROOM_MESSAGE_MAX, type Room, type RoomMessage } from '@/schemas/rooms';
+import { useDraft } from '@/state/drafts';
+
+import type { ChatLine, RoomChat } from '../../logic/chat';
+
+interface ChatLogProps {
+  chat: RoomChat;
+  lang: LangCode;
+  /** Given where several people write. Each message then shows its author. */
+  onChooseAuthor?: (person: Person) => void;
+}
+
+export function ChatLog({ chat, lang, onChooseAuthor }: ChatLogProps) {
+  const { t } = useTranslation('rooms');
+  const learnerId = useProfile().id;
+  const lines = useStore(chat.lines);
+  const senderIdOf = (line: ChatLine) => (line.status === 'delivered' ? line.sender.id : learnerId);
+
+  const renderLine = useCallback(
+    (line: ChatLine) =>
+      line.status === 'delivered' && line.sender.id !== learnerId ? (
+        <TheirLine message={line} lang={lang} onChooseAuthor={onChooseAuthor} />
+      ) : (
+        <Bubble isOwn text={line.text} lang={lang} footer={<Delivery line={line} chat={chat} />} />
+      ),
+    [chat, lang, learnerId, onChooseAuthor]
+  );
+
+  return (
+    <MessageList
+      messages={lines}
+      keyOf={(line) => `${senderIdOf(line)}:${line.clientId}`}
+      isOwn={(line) => senderIdOf(line) === learnerId}
+      renderMessage={renderLine}
+      empty={
+        <Text centered variant="small" tone="quiet" style={styles.empty}>
+          {t('chat.empty')}
+        </Text>
+      }
+    />
+  );
+}
+
+function TheirLine(props: Omit<ChatLogProps, 'chat'> & { message: RoomMessage }) {
+  const {
+    message: { sender, text },
+    lang,
+    onChooseAuthor,
+  } = props;
+  const { t } = useTranslation('safety');
+  const name = useNameOf()(sender);
+  if (!onChooseAuthor) return <Bubble isOwn={false} text={text} lang={lang} />;
+
+  return (
+    <View style={styles.authored}>
+      <Touchable
+        aria-label={t('actionsFor', { name })}
+        onPress={() => onChooseAuthor(sender)}
+        style={styles.author}
+      >
+        <Avatar person={sender} size={32} />
+      </Touchable>
+      <View style={styles.words}>
+        <Bubble isOwn={false} author={name} text={text} lang={lang} />
+      </View>
+    </View>
+  );
+}
+
+function Delivery({ line, chat }: { line: ChatLine; chat: RoomChat }) {
+  const { t } = useTranslation(['rooms', 'common']);
+  const errorText = useErrorText();
+
+  if (line.status === 'delivered') return null;
+  if (line.status === 'sending') {
+    return (
+      <Text variant="caption" tone="quiet">
+        {t('chat.sending')}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Text role="alert" variant="caption" tone="danger">
+        {errorText(line.refusal)}
+      </Text>
+      <View style={styles.remedies}>
+        <Button
+          compact
+          variant="plain"
+          tone="neutral"
+          label={t('chat.discard')}
+          onPress={() => chat.discard(line.clientId)}
+        />
+        <Button
+          compact
+          variant="plain"
+          label={t('common:retry')}
+          onPress={() => chat.send(line.text, line.clientId)}
+        />
+      </View>
+    </>
+  );
+}
+
+export function ChatComposer({ chat, room }: { chat: RoomChat; room: Room }) {
+  const { t } = useTranslation('rooms');
+  const { isMuted } = useProfile();
+  const [draft, setDraft] = useDraft(`room:${room.id}`);
+
+  function send(text: string) {
+    chat.send(text);
+    setDraft('');
+  }
+
+  return (
+    <Composer
+      value={draft}
+      onChangeText={setDraft}
+      onSend={send}
+      maxCharacters={ROOM_MESSAGE_MAX}
+      placeholder={t('chat.placeholder')}
+      lang={room.lang}
+      disabled={isMuted}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { padding: space.xl },
+  authored: { flexDirection: 'row', alignItems: 'flex-end' },
+  author: { width: TOUCH_TARGET, height: TOUCH_TARGET, justifyContent: 'flex-end' },
+  words: { flex: 1 },
+  remedies: { flexDirection: 'row' },
+});
