@@ -48,7 +48,7 @@ export type VoiceServerEvent =
   | { type: 'voice.started'; remainingSeconds: number }
   | { type: 'voice.tick'; remainingSeconds: number }
   | { type: 'credits.low'; remainingSeconds: number }
-  | { type: 'voice.answered'; clientId: string; messages: Turn['messages'] }
+  | { type: 'voice.answered'; clientId: string; turn: Turn }
   | { type: 'voice.unanswered'; clientId: string; refusal: RefusalBody }
   | { type: 'voice.ended'; sessionId: string; reason: CallEnding }
   // The frames that follow, up to the next speech event, are this sentence's sound.

@@ -1,10 +1,6 @@
-import { secondsToTalk } from '@/backend/features/billing';
 import { learnerCall, router } from '@/backend/trpc';
 
 export const voiceRouter = router({
-  /** What the app must know before it lets a call begin. */
-  readiness: learnerCall.query(async ({ ctx: { platform, learner } }) => ({
-    remainingSeconds: await secondsToTalk(platform, learner.id),
-    voicedLangs: platform.tutorVoice?.languages ?? [],
-  })),
+  /** Those in which the server speaks. For any other, the device needs a voice of its own. */
+  languages: learnerCall.query(({ ctx }) => ctx.platform.tutorVoice?.languages ?? []),
 });

@@ -51,7 +51,7 @@ export function createConversation(
   async function reportOutcome(answer: Answer, clientId: string): Promise<void> {
     const outcome = await answer.outcome;
     if (outcome.status === 'saved') {
-      connection.send({ type: 'voice.answered', clientId, messages: outcome.turn.messages });
+      connection.send({ type: 'voice.answered', clientId, turn: outcome.turn });
     } else if (outcome.status === 'failed') {
       await refundTurn(platform, connection);
       connection.send({ type: 'voice.unanswered', clientId, refusal: outcome.refusal });

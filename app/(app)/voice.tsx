@@ -1,0 +1,1 @@
+export { VoicePracticeScreen as default } from '@/modules/voice';

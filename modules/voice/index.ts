@@ -1,0 +1,1 @@
+export { VoicePracticeScreen } from './ui/VoicePracticeScreen';

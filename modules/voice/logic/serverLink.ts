@@ -1,0 +1,61 @@
+import type { Cancel } from '@/domain/clock';
+import { cancelAll } from '@/lib/cancelAll';
+import type { Realtime } from '@/lib/ports/realtime';
+import type { CallEnding } from '@/schemas/voice';
+
+import type { CallStore, Halt } from './state';
+
+interface ServerListeners {
+  onAccepted: () => void;
+  onHalt: (halt: Halt) => void;
+  onEnded: (reason: CallEnding) => void;
+}
+
+/** Keeps the store in step with what the server says of the call. */
+export function followServer(
+  realtime: Realtime,
+  store: CallStore,
+  { onAccepted, onHalt, onEnded }: ServerListeners
+): Cancel {
+  function setCredit(remainingSeconds: number, isLow: boolean): void {
+    store.setState({ credit: { remainingSeconds, isLow } });
+  }
+
+  return cancelAll(
+    realtime.on('voice.started', ({ remainingSeconds }) => {
+      setCredit(remainingSeconds, false);
+      onAccepted();
+    }),
+    realtime.on('voice.tick', ({ remainingSeconds }) => {
+      const { credit } = store.getState();
+      const wasToppedUp = remainingSeconds > (credit?.remainingSeconds ?? 0);
+      setCredit(remainingSeconds, credit?.isLow === true && !wasToppedUp);
+    }),
+    realtime.on('credits.low', ({ remainingSeconds }) => setCredit(remainingSeconds, true)),
+
+    realtime.on('voice.answered', ({ clientId, turn: { messages: saved } }) => {
+      const { exchanges } = store.getState();
+      if (!exchanges.some(({ turnId }) => turnId === saved[0].clientId)) return;
+      store.setState({
+        hasSavedTurn: true,
+        exchanges: exchanges.map((each) =>
+          each.speechId === clientId ? { ...each, saved } : each
+        ),
+      });
+    }),
+    realtime.on('voice.unanswered', ({ clientId, refusal }) => {
+      const isAwaited = store.getState().exchanges.some(({ speechId }) => speechId === clientId);
+      if (isAwaited) onHalt({ status: 'failed', error: refusal });
+    }),
+
+    realtime.on('voice.ended', ({ sessionId, reason }) => {
+      if (sessionId === store.getState().session?.id) onEnded(reason);
+    }),
+    realtime.on('refused', (error) => {
+      if (error.eventType !== 'voice.start' && error.eventType !== 'voice.rejoin') return;
+      const isOutOfCredit = error.reason === 'billing:refusals.noCredit';
+      if (isOutOfCredit) onHalt({ status: 'blocked', obstacle: 'noCredit' });
+      else onHalt({ status: 'failed', error });
+    })
+  );
+}
