@@ -1,6 +1,7 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
+import { preparedOnce } from '@/backend/db/prepared';
 import type { Profile } from '@/schemas/accounts';
 
 import { toProfile } from '../profiles/store';
@@ -16,16 +17,26 @@ export async function insertLogin(db: Database, login: typeof logins.$inferInser
   await db.insert(logins).values(login);
 }
 
+const loginByToken = preparedOnce((db) =>
+  db
+    .select({ id: logins.id, lastUsedAt: logins.lastUsedAt, profile: profiles })
+    .from(logins)
+    .innerJoin(profiles, eq(profiles.id, logins.userId))
+    .where(
+      and(
+        eq(logins.tokenHash, sql.placeholder('tokenHash')),
+        gt(logins.lastUsedAt, sql.placeholder('cutoff'))
+      )
+    )
+    .prepare('login_by_token')
+);
+
 export async function findLoginUsedAfter(
   db: Database,
   tokenHash: string,
   cutoff: Date
 ): Promise<Login | undefined> {
-  const [row] = await db
-    .select({ id: logins.id, lastUsedAt: logins.lastUsedAt, profile: profiles })
-    .from(logins)
-    .innerJoin(profiles, eq(profiles.id, logins.userId))
-    .where(and(eq(logins.tokenHash, tokenHash), gt(logins.lastUsedAt, cutoff)));
+  const [row] = await loginByToken(db).execute({ tokenHash, cutoff });
   return row && { ...row, profile: toProfile(row.profile) };
 }
 
