@@ -1,7 +1,14 @@
 import type { Platform } from '@/backend/platform';
 
 import { createSampleLearners } from './learners';
+import { addSamplePractice } from './practice';
+import { addSamplePurchases } from './purchases';
+import { addSampleSessions } from './tutor';
 
 export async function addSampleData(platform: Platform): Promise<void> {
-  await createSampleLearners(platform);
+  const learners = await createSampleLearners(platform);
+
+  await addSamplePurchases(platform, learners);
+  await addSampleSessions(platform, learners);
+  await addSamplePractice(platform, learners);
 }
