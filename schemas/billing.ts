@@ -62,4 +62,5 @@ export interface BillingSummary extends Balance {
   usage: UsageLine[];
 }
 
-export type BillingServerEvent = { type: 'balance.changed'; balance: Balance };
+export type BillingServerEvent =
+  { type: 'balance.changed'; balance: Balance } | { type: 'grant.expired' };

@@ -25,8 +25,7 @@ export function someUse(learner: { id: string }, kind: 'chat' | 'voice' = 'chat'
 export function spendMessages(platform: Platform, use: ReturnType<typeof someUse>, count: number) {
   return inTransaction(platform, async (tx) => {
     for (let sent = 0; sent < count; sent += 1) {
-      const outcome = await reserveMessage(tx, use, randomUUID());
-      if (outcome.status === 'reserved') await settleMessage(tx, outcome.reservation);
+      await settleMessage(tx, await reserveMessage(tx, use, randomUUID()));
     }
   });
 }

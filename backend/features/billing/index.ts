@@ -1,10 +1,11 @@
 import type { Feature } from '@/backend/platform';
 
 import { eraseBilling, exportBilling } from './leaving';
+import { announceExpiries } from './ledger/balance';
 import { refundAbandonedMessages } from './ledger/messages';
 
 export const billingFeature: Feature = {
-  sweeps: [refundAbandonedMessages],
+  sweeps: [refundAbandonedMessages, announceExpiries],
   listeners: [exportBilling, eraseBilling],
 };
 

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   index,
   integer,
@@ -47,10 +48,14 @@ export const creditGrants = pgTable(
     usedMessages: integer().notNull().default(0),
     validFrom: instant().notNull(),
     expiresAt: instant().notNull(),
+    isExpiryAnnounced: boolean().notNull().default(false),
     purchaseRef: text().notNull().unique(),
   },
   (table) => [
     index().on(table.userId, table.expiresAt),
+    index()
+      .on(table.expiresAt)
+      .where(sql`not ${table.isExpiryAnnounced}`),
     index()
       .on(table.userId, table.validFrom, table.product)
       .where(sql`${table.product} <> 'instant'`),

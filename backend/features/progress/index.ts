@@ -4,6 +4,7 @@ import { eraseProgress, exportProgress } from './leaving';
 
 export const progressFeature: Feature = { listeners: [exportProgress, eraseProgress] };
 
-export { addToTallies } from './badges/service';
+export { addToTallies, badgesToCelebrate } from './badges/service';
+export { markCelebrated } from './badges/store';
 export { recordPractice, standingOf } from './days/service';
 export { progressRouter } from './router';

@@ -1,10 +1,12 @@
+import type { Sweep } from '@/backend/jobs';
 import { holdLock, inTransaction, Refusal, type Platform } from '@/backend/platform';
 import { notify } from '@/backend/realtime';
+import { SECOND_MS } from '@/domain/durations';
 import type { LangCode } from '@/domain/languages';
 import type { Balance } from '@/schemas/billing';
 import type { SessionKind } from '@/schemas/tutor';
 
-import { findGrantsExpiringAfter } from './grantStore';
+import { claimExpiredGrants, findGrantsExpiringAfter } from './grantStore';
 import { balanceAt } from './rules';
 import { addToUsageLine } from './usageStore';
 
@@ -55,3 +57,13 @@ export function recordUsage(
     ...taken,
   });
 }
+
+/** A grant stops counting by its date alone. This only tells an open app to fetch the renewal. */
+export const announceExpiries: Sweep = {
+  name: 'announce expired grants',
+  everyMs: 5 * SECOND_MS,
+  async run(platform) {
+    const learnerIds = await claimExpiredGrants(platform.db, platform.clock.now());
+    for (const learnerId of learnerIds) notify(platform, learnerId, { type: 'grant.expired' });
+  },
+};

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, not, sql } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { preparedOnce } from '@/backend/db/prepared';
@@ -33,7 +33,7 @@ export async function insertGrant(
   db: Database,
   grant: typeof creditGrants.$inferInsert
 ): Promise<void> {
-  await db.insert(creditGrants).values(grant).onConflictDoNothing();
+  await db.insert(creditGrants).values(grant);
 }
 
 export async function addToUsed(
@@ -48,6 +48,22 @@ export async function addToUsed(
       usedMessages: sql`${creditGrants.usedMessages} + ${messages}`,
     })
     .where(eq(creditGrants.id, grantId));
+}
+
+/** Gives the learners whose grants they are. */
+export async function claimExpiredGrants(db: Database, now: Date): Promise<Set<string>> {
+  const expired = db
+    .select({ id: creditGrants.id })
+    .from(creditGrants)
+    .where(and(not(creditGrants.isExpiryAnnounced), lte(creditGrants.expiresAt, now)))
+    .for('no key update', { skipLocked: true });
+
+  const claimed = await db
+    .update(creditGrants)
+    .set({ isExpiryAnnounced: true })
+    .where(inArray(creditGrants.id, expired))
+    .returning({ userId: creditGrants.userId });
+  return new Set(claimed.map((grant) => grant.userId));
 }
 
 /** Their reservations and usage lines go with them. */

@@ -1,0 +1,12 @@
+import { useServerEvent } from '@/hooks/useRealtime';
+import { patchHomeSummary } from '@/state/homeSummary';
+import { queryClient, trpc } from '@/state/server';
+
+/** Mounted once while signed in. No other feature needs to refresh the streak or the badges. */
+export function useProgressSync(): void {
+  useServerEvent('progress.changed', ({ standing }) => {
+    patchHomeSummary(standing);
+    return queryClient.invalidateQueries(trpc.progress.summary.queryFilter());
+  });
+  useServerEvent('badge.earned', () => queryClient.invalidateQueries(trpc.progress.pathFilter()));
+}

@@ -1,0 +1,3 @@
+export { useProgressSync } from './data/useProgressSync';
+export { BadgeCelebration } from './ui/BadgeCelebration';
+export { ProgressScreen } from './ui/ProgressScreen';

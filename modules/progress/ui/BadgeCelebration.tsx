@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/Icon';
+import { Motion } from '@/components/Motion';
+import { Text } from '@/components/Text';
+import { column, radius, shadows, space } from '@/config/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { themedStyles } from '@/hooks/useTheme';
+import type { BadgeCode } from '@/schemas/progress';
+
+import { useBadgeToCelebrate } from '../data/useBadgeToCelebrate';
+import { BadgeMedal } from './BadgeMedal';
+
+const BELOW_HEADER = 64;
+
+/** Badges come in mid-conversation, so this takes no focus and touches pass through it. */
+export function BadgeCelebration() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const code = useBadgeToCelebrate();
+
+  return (
+    <View aria-live="polite" style={[styles.host, { top: insets.top + BELOW_HEADER }]}>
+      {code && <Banner key={code} code={code} />}
+    </View>
+  );
+}
+
+function Banner({ code }: { code: BadgeCode }) {
+  const styles = useStyles();
+  const { t } = useTranslation('progress');
+  const news = t('badges.new', { title: t(`badges.${code}.title`) });
+  useAnnouncement(news);
+
+  return (
+    <Motion effect="dropIn" style={styles.banner}>
+      <Motion effect="popIn" delayMs={150}>
+        <BadgeMedal code={code} />
+      </Motion>
+      <View style={styles.words}>
+        <Text weight="semibold" tone="heading" numberOfLines={2}>
+          {news}
+        </Text>
+        <Text variant="small" tone="quiet" numberOfLines={1}>
+          {t(`badges.${code}.rule`)}
+        </Text>
+      </View>
+      <Motion effect="pulse">
+        <Icon name="sparkles-outline" tone="warning" size={24} />
+      </Motion>
+    </Motion>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  host: { ...column, position: 'absolute', paddingHorizontal: space.md, pointerEvents: 'none' },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.xl,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  words: { flex: 1 },
+}));

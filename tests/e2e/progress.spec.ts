@@ -1,0 +1,43 @@
+import { addToTallies, recordPractice } from '@/backend/features/progress';
+import { expect, expectAccessible, test } from '@/tests/e2e/support';
+import { moveToNextNoon } from '@/tests/support/noon';
+
+test('Progress follows practice as it happens, and its chart can be read aloud', async ({
+  page,
+  server,
+  learner,
+}) => {
+  await moveToNextNoon(server);
+  await page.goto('/progress');
+  await expect(page.getByText('60 s of practice or 5 messages')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start practising' })).toBeVisible();
+
+  const learnerId = learner.id;
+  await recordPractice(server.platform, { learnerId, partner: 'tutor', seconds: 600 });
+  await recordPractice(server.platform, { learnerId, partner: 'people', seconds: 1200 });
+
+  await expect(page.getByText('Today counts toward your streak.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Total hours' })).toContainText('0.5');
+  await expect(
+    page.getByRole('img', { name: '10 min with Wren, 20 min with people' })
+  ).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Locked: 0.5 of 10' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a badge is celebrated once, also one that was earned while the app was closed', async ({
+  page,
+  server,
+  learner,
+}) => {
+  await addToTallies(server.platform, learner.id, { lessons: 1 });
+  await page.goto('/progress');
+  await expect(page.getByText('New badge: Step by step')).toBeVisible();
+
+  await addToTallies(server.platform, learner.id, { rooms: 1 });
+  await expect(page.getByText('New badge: In the chorus')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'In the chorus' })).toContainText('Earned');
+
+  await expect(page.getByText('New badge')).toBeHidden();
+  await expect.poll(() => learner.api.progress.newBadges.query()).toEqual([]);
+});
