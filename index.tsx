@@ -1,3 +1,5 @@
+import '@/config/zod';
+
 import { registerRootComponent } from 'expo';
 
 import { devicePorts } from '@/lib/adapters';

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import '@/config/zod';
 
 import { registerRootComponent } from 'expo';
 
