@@ -30,7 +30,10 @@ export function Overlay({ isOpen, title, onClose, children }: OverlayProps) {
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.fill}>
         <Motion effect="fadeIn" style={[StyleSheet.absoluteFill, styles.scrim]} />
         <Outside onPress={onClose} />
-        <View style={styles.stage}>{children}</View>
+        {/* Takes the first focus. A browser would scroll to a button that is still sliding in. */}
+        <View tabIndex={-1} style={styles.stage}>
+          {children}
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -50,5 +53,12 @@ export function Outside({ onPress }: { onPress: () => void }) {
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  stage: { ...column, flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  stage: {
+    ...column,
+    flex: 1,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

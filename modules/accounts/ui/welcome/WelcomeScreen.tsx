@@ -1,7 +1,9 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import wren from '@/assets/wren.svg';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { radius, shadows, space } from '@/config/theme';
@@ -9,7 +11,6 @@ import { radius, shadows, space } from '@/config/theme';
 import { GradientPage } from '../GradientPage';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
-import { WrenMark } from './WrenMark';
 
 interface Stage {
   asksFor: 'email' | 'code';
@@ -24,7 +25,7 @@ export function WelcomeScreen() {
     <GradientPage gradient="welcome">
       <View style={styles.page}>
         <View style={styles.brand}>
-          <WrenMark size={112} />
+          <Image accessibilityLabel="" source={wren} style={styles.mark} />
           <Text variant="display" tone="inverse" lang="en" headingLevel={1}>
             {t('appName')}
           </Text>
@@ -54,6 +55,7 @@ const styles = StyleSheet.create({
     maxWidth: 420,
   },
   brand: { alignItems: 'center' },
+  mark: { width: 112, height: 112 },
   card: {
     gap: space.lg,
     paddingHorizontal: space.gutter,
