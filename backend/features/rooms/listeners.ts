@@ -1,17 +1,22 @@
+import type { Platform } from '@/backend/platform';
+
 import { accessEnded, erasingAccount, exportingAccount } from '../accounts';
-import { blockAdded, findingContacts, gatheringEvidence } from '../safety';
+import { blockAdded, blockLifted, findingContacts, gatheringEvidence, type Block } from '../safety';
 import { deleteMessagesWrittenBy, lastMessagesBetween, messagesWrittenBy } from './chat/store';
 import { deleteTracesOf, listedRoomsHostedBy, roomsVisitedBy } from './directory/store';
 import { changeRoom } from './seats/change';
 import { giveUpSeats } from './seats/service';
 import { seatsOf } from './seats/store';
 
+// The rooms of either, since one of them may be joining the other's at this moment.
+async function refreshRoomsOfBoth(tx: Platform, { blockerId, blockedId }: Block): Promise<void> {
+  const stays = await seatsOf(tx.db, [blockerId, blockedId]);
+  for (const roomId of new Set(stays.map((stay) => stay.roomId))) await changeRoom(tx, roomId);
+}
+
 export const roomListeners = [
-  blockAdded.listen(async (tx, { blockerId, blockedId }) => {
-    // The rooms of either, since one of them may be joining the other's at this moment.
-    const stays = await seatsOf(tx.db, [blockerId, blockedId]);
-    for (const roomId of new Set(stays.map((stay) => stay.roomId))) await changeRoom(tx, roomId);
-  }),
+  blockAdded.listen(refreshRoomsOfBoth),
+  blockLifted.listen(refreshRoomsOfBoth),
 
   findingContacts.listen(({ db }, { targetId }) => listedRoomsHostedBy(db, targetId)),
 

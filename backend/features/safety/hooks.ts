@@ -20,6 +20,8 @@ export interface Contact {
 /** A block has just been stored: end what the two share, without letting the blocked one tell why. */
 export const blockAdded = defineHook<Block>();
 
+export const blockLifted = defineHook<Block>();
+
 /** Answer with the contacts that the feature knows of. A report needs one, or a shared room. */
 export const findingContacts = defineHook<Accusation, Contact[]>();
 

@@ -8,7 +8,7 @@ export const safetyFeature: Feature = {
 };
 
 export { blockedEitherWay, blocksAmong } from './blocks/store';
-export { blockAdded, findingContacts, gatheringEvidence, type Block } from './hooks';
+export { blockAdded, blockLifted, findingContacts, gatheringEvidence, type Block } from './hooks';
 export { metSince, recordMeetings } from './meetings/store';
 export { reportedEitherWay } from './reports/store';
 export { safetyRouter } from './router';

@@ -4,8 +4,8 @@ import { learnerCall, router } from '@/backend/trpc';
 import { cursorSchema } from '@/schemas/paging';
 import { aboutPersonSchema, reportSchema } from '@/schemas/safety';
 
-import { blockPerson } from './blocks/service';
-import { deleteBlock, listBlockedPeople } from './blocks/store';
+import { blockPerson, unblockPerson } from './blocks/service';
+import { listBlockedPeople } from './blocks/store';
 import { listRecentPeople } from './meetings/store';
 import { fileReport } from './reports/service';
 
@@ -21,7 +21,7 @@ export const safetyRouter = router({
   unblock: learnerCall
     .input(aboutPersonSchema)
     .mutation(({ ctx, input }) =>
-      deleteBlock(ctx.platform.db, { blockerId: ctx.learner.id, blockedId: input.userId })
+      unblockPerson(ctx.platform, { blockerId: ctx.learner.id, blockedId: input.userId })
     ),
 
   report: learnerCall

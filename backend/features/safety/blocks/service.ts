@@ -8,9 +8,9 @@ import {
 import { HOUR_MS } from '@/domain/durations';
 
 import { findProfile } from '../../accounts';
-import { blockAdded, type Block } from '../hooks';
+import { blockAdded, blockLifted, type Block } from '../hooks';
 import { requireSomeoneElse } from '../standing';
-import { insertBlock } from './store';
+import { deleteBlock, insertBlock } from './store';
 
 const BLOCKS: RateLimit = { name: 'blocks', max: 100, perMs: HOUR_MS };
 
@@ -22,5 +22,11 @@ export async function blockPerson(platform: Platform, block: Block): Promise<voi
   await inTransaction(platform, async (tx) => {
     await insertBlock(tx.db, block, tx.clock.now());
     await blockAdded.call(tx, block);
+  });
+}
+
+export function unblockPerson(platform: Platform, block: Block): Promise<void> {
+  return inTransaction(platform, async (tx) => {
+    if (await deleteBlock(tx.db, block)) await blockLifted.call(tx, block);
   });
 }

@@ -37,10 +37,11 @@ export async function insertBlock(db: Database, block: Block, now: Date): Promis
     .onConflictDoNothing();
 }
 
-export async function deleteBlock(db: Database, { blockerId, blockedId }: Block): Promise<void> {
-  await db
+export async function deleteBlock(db: Database, { blockerId, blockedId }: Block): Promise<boolean> {
+  const { rowCount } = await db
     .delete(blocks)
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+  return rowCount === 1;
 }
 
 export async function listBlockedPeople(
