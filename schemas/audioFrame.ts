@@ -24,6 +24,13 @@ export function isAudioFrame(bytes: Uint8Array): boolean {
   return bytes.length === AUDIO_FRAME_BYTES;
 }
 
+/** An app sends one frame at a time, and the server may pass several on together. */
+export function splitAudioFrames(bytes: Uint8Array): Uint8Array[] {
+  return Array.from({ length: Math.floor(bytes.length / AUDIO_FRAME_BYTES) }, (_, index) =>
+    bytes.subarray(index * AUDIO_FRAME_BYTES, (index + 1) * AUDIO_FRAME_BYTES)
+  );
+}
+
 export function writeAudioFrame({ slot, isPreRoll, payload }: AudioFrame): Uint8Array {
   const bytes = new Uint8Array(AUDIO_FRAME_BYTES);
   new DataView(bytes.buffer).setUint16(Offset.slot, slot);

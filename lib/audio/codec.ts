@@ -15,6 +15,7 @@ const STEPS = Array.from({ length: 2 ** SCALE_BITS }, (_, scale) =>
   Math.round((scale + 1) ** 2.75)
 );
 const STEPS_BY_CODE = [0.75, -0.75, 2.5, -2.5, 4.5, -4.5, 7, -7];
+const LARGEST_CODES = 6;
 const CORRECTIONS = STEPS.flatMap((step) =>
   STEPS_BY_CODE.map((steps) => Math.sign(steps) * Math.round(Math.abs(steps) * step))
 );
@@ -36,7 +37,7 @@ function nearestCode(steps: number): number {
   if (steps < 0) return nearestCode(-steps) + 1;
   if (steps < 1.625) return 0;
   if (steps < 3.5) return 2;
-  return steps < 5.75 ? 4 : 6;
+  return steps < 5.75 ? 4 : LARGEST_CODES;
 }
 
 function encodeSlice(samples: Samples, start: DataView, scale: number): Slice {
@@ -62,8 +63,10 @@ function encodeAtBestScale(samples: Samples, start: DataView, lastScale: number)
   for (const direction of [-1, 1]) {
     for (let scale = lastScale + direction; scale in STEPS; scale += direction) {
       const slice = encodeSlice(samples, start, scale);
-      if (slice.squaredError >= best.squaredError) break;
-      best = slice;
+      // Steps far too small for a sudden sound are all equally bad, so the walk must not end there.
+      const isStillTooSmall = direction > 0 && slice.codes.some((code) => code >= LARGEST_CODES);
+      if (slice.squaredError < best.squaredError) best = slice;
+      else if (!isStillTooSmall) break;
     }
   }
   return best;

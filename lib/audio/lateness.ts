@@ -2,12 +2,12 @@ import { AUDIO_FRAME_MS } from '@/schemas/audioFrame';
 
 import { BLOCK_MS } from './timing';
 
-const WINDOW_FRAMES = 10_000 / AUDIO_FRAME_MS;
-const TOLERATED_LATE_SHARE = 0.02;
+const WINDOW_FRAMES = 20_000 / AUDIO_FRAME_MS;
+const TOLERATED_LATE_SHARE = 0.01;
 /** A longer wait is an outage, which says nothing of how the link behaves when it works. */
 const OUTAGE_MS = 500;
 /** Two devices' clocks never quite agree, and their drift must not add up to lateness. */
-const DRIFT_MS_PER_FRAME = 0.02;
+const DRIFT_MS_PER_FRAME = 0.01;
 
 interface Arrival {
   /** How much longer the wait for this frame was than the time between it and the one before. */

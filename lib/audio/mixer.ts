@@ -1,5 +1,5 @@
 import type { Samples } from '@/lib/ports/callAudio';
-import { isAudioFrame, readAudioFrame, seatOf } from '@/schemas/audioFrame';
+import { readAudioFrame, seatOf, splitAudioFrames } from '@/schemas/audioFrame';
 
 import { createJitterBuffer, type JitterBuffer } from './jitterBuffer';
 import { limit } from './levels';
@@ -23,11 +23,12 @@ export function createMixer(): Mixer {
 
   return {
     receive(bytes) {
-      if (!isAudioFrame(bytes)) return;
-      const seat = seatOf(bytes);
-      const buffer = buffersBySeat.get(seat) ?? createJitterBuffer();
-      buffersBySeat.set(seat, buffer);
-      buffer.push(readAudioFrame(bytes));
+      for (const frame of splitAudioFrames(bytes)) {
+        const seat = seatOf(frame);
+        const buffer = buffersBySeat.get(seat) ?? createJitterBuffer();
+        buffersBySeat.set(seat, buffer);
+        buffer.push(readAudioFrame(frame));
+      }
     },
     pull() {
       let mix = new Float32Array(BLOCK_SAMPLES);

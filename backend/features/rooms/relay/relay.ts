@@ -5,6 +5,10 @@ import type { Clock } from '@/domain/clock';
 import { isAudioFrame, MAX_UNSENT_BYTES, seatOf, stampSeat } from '@/schemas/audioFrame';
 
 import { createFrameBudget, FRAME_COST_MS } from './frameBudget';
+import { framesIn, inPairs } from './pairing';
+
+/** Fewer people answer each other faster, and cost too little to be worth any delay. */
+const PAIRING_AUDIENCE_SIZE = 5;
 
 type AudioConnection = Pick<Connection, 'sendFrame' | 'bufferedBytes'>;
 
@@ -19,10 +23,10 @@ interface Seating {
 
 export interface AudioRelay {
   /** Replaces any earlier seating at once, and resolves when other servers' frames come too. */
-  seat(connection: AudioConnection, seating: Seating): Promise<void>;
-  unseat(connection: AudioConnection): void;
+  seat: (connection: AudioConnection, seating: Seating) => Promise<void>;
+  unseat: (connection: AudioConnection) => void;
   /** The socket's handler for `FrameChannel.roomAudio`. */
-  forward(connection: AudioConnection, message: Buffer): void;
+  forward: (connection: AudioConnection, message: Buffer) => void;
 }
 
 /** The part of a room that is connected to this server. */
@@ -32,10 +36,8 @@ interface Audience {
 }
 
 const subjectOf = (roomId: string) => `roomAudio.${roomId}`;
-const frameIn = (message: Buffer) => message.subarray(1);
 
-function deliver(seatings: Audience['seatings'], message: Buffer): void {
-  const speaker = seatOf(frameIn(message));
+function deliver(seatings: Audience['seatings'], speaker: number, message: Buffer): void {
   seatings.forEach(({ seat, unheardSeats }, connection) => {
     if (seat === speaker || unheardSeats.includes(speaker)) return;
     if (connection.bufferedBytes() <= MAX_UNSENT_BYTES) connection.sendFrame(message);
@@ -51,7 +53,11 @@ export function createAudioRelay({ bus, clock }: { bus: Bus; clock: Clock }): Au
 
   function gather(roomId: string): Audience {
     const seatings: Audience['seatings'] = new Map();
-    const subscription = bus.subscribe(subjectOf(roomId), (message) => deliver(seatings, message));
+    const isLarge = () => seatings.size >= PAIRING_AUDIENCE_SIZE;
+    const pass = inPairs(clock, isLarge, (speaker, message) => deliver(seatings, speaker, message));
+    const subscription = bus.subscribe(subjectOf(roomId), (message) =>
+      pass(seatOf(framesIn(message)), message)
+    );
     const audience = { seatings, subscription };
     audiences.set(roomId, audience);
     return audience;
@@ -98,7 +104,7 @@ export function createAudioRelay({ bus, clock }: { bus: Bus; clock: Clock }): Au
     },
     unseat,
     forward(connection, message) {
-      const frame = frameIn(message);
+      const frame = framesIn(message);
       if (!isAudioFrame(frame)) throw invalidInput('the audio frame has the wrong length');
       if (!spendFrame(connection)) throw tooFrequent(FRAME_COST_MS);
 
