@@ -24,6 +24,11 @@ export function HomeScreen() {
       {!data && <ErrorNotice error={summary.error} action={retry} />}
       <Section title={t('withWren')} action={data && <BalanceChip {...data.balance} />}>
         <PracticeCard kind="chat" />
+        <PracticeCard kind="voice" />
+      </Section>
+      <Section title={t('withPeople')}>
+        <PracticeCard kind="partner" tag={t('free')} />
+        <PracticeCard kind="rooms" tag={t('free')} />
       </Section>
     </TabScreen>
   );

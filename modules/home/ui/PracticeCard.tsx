@@ -6,6 +6,9 @@ import { useOfflineReason } from '@/hooks/useOfflineReason';
 
 const PRACTICE = {
   chat: { href: '/chat', icon: 'chatbubble-ellipses-outline', tone: 'info' },
+  voice: { href: '/voice', icon: 'mic-outline', tone: 'brand' },
+  partner: { href: '/match', icon: 'person-outline', tone: 'warning' },
+  rooms: { href: '/rooms', icon: 'people-outline', tone: 'info' },
 } as const;
 
 export function PracticeCard({ kind, tag }: { kind: keyof typeof PRACTICE; tag?: string }) {
@@ -20,7 +23,7 @@ export function PracticeCard({ kind, tag }: { kind: keyof typeof PRACTICE; tag?:
       description={offlineReason ?? t(`practice.${kind}.description`)}
       tag={tag}
       disabled={offlineReason !== undefined}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       {...look}
     />
   );

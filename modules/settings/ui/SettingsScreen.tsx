@@ -6,6 +6,7 @@ import { AccountGroup } from './AccountGroup';
 import { LearningGroup } from './LearningGroup';
 import { PreferencesGroup } from './PreferencesGroup';
 import { ProfileCard } from './ProfileCard';
+import { SafetyGroup } from './SafetyGroup';
 
 export function SettingsScreen() {
   const { t } = useTranslation('common');
@@ -14,6 +15,7 @@ export function SettingsScreen() {
       <ProfileCard />
       <LearningGroup />
       <PreferencesGroup />
+      <SafetyGroup />
       <AccountGroup />
     </Screen>
   );
