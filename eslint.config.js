@@ -37,7 +37,7 @@ const zones = [
   { target: 'backend', from: APP },
   { target: SHARED, from: [...APP, 'backend'] },
   {
-    target: [...APP, ...SHARED, 'backend', 'index.tsx'],
+    target: [...APP, ...SHARED, 'backend', 'index.tsx', 'Root.tsx'],
     from: ['dev', 'tests', 'bench', 'eval'],
     message: 'Nothing that ships may import a stand-in or a tool.',
   },
