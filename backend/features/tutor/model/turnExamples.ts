@@ -8,7 +8,7 @@ interface Exchange {
 }
 
 interface ExampleSet {
-  /** Every language makes the same mistake, so that any set's `reason` explains any other's. */
+  /** Every language makes the same mistakes, so that any set's `reason` explains any other's. */
   wrong: Exchange & { corrected: string };
   reason: string;
   right: Exchange;
@@ -19,11 +19,11 @@ interface ExampleSet {
 const EXAMPLES: Record<LangCode, ExampleSet> = {
   en: {
     wrong: {
-      text: 'Last week I buy a new bike.',
-      corrected: 'Last week I bought a new bike.',
+      text: 'Last week I buy a new bike and it is realy fast.',
+      corrected: 'Last week I bought a new bike and it is really fast.',
       reply: 'How nice! What colour is it?',
     },
-    reason: 'A finished action takes the past tense.',
+    reason: 'A finished action takes the past tense, and one word was misspelled.',
     right: {
       text: 'Yeah, my sister lives by the sea and I visit her a lot.',
       reply: 'Lucky you! What do you do there?',
@@ -32,11 +32,11 @@ const EXAMPLES: Record<LangCode, ExampleSet> = {
   },
   es: {
     wrong: {
-      text: 'La semana pasada compro una bici nueva.',
-      corrected: 'La semana pasada compré una bici nueva.',
+      text: 'La semana pasada compro una bici y es muy rapida.',
+      corrected: 'La semana pasada compré una bici y es muy rápida.',
       reply: '¡Qué bien! ¿De qué color es?',
     },
-    reason: 'Una acción terminada va en pasado.',
+    reason: 'Una acción terminada va en pasado, y una palabra estaba mal escrita.',
     right: {
       text: 'Mi hermana vive cerca del mar y yo la visito mucho.',
       reply: '¡Qué suerte! ¿Qué haces allí?',
@@ -45,21 +45,21 @@ const EXAMPLES: Record<LangCode, ExampleSet> = {
   },
   hi: {
     wrong: {
-      text: 'पिछले हफ़्ते मैं नई साइकिल खरीदता हूँ।',
-      corrected: 'पिछले हफ़्ते मैंने नई साइकिल खरीदी।',
+      text: 'पिछले साल मैं साइकिल लेता हूँ। वह बहुत अछी है।',
+      corrected: 'पिछले साल मैंने साइकिल ली। वह बहुत अच्छी है।',
       reply: 'बहुत बढ़िया! वह किस रंग की है?',
     },
-    reason: 'पूरे हो चुके काम के लिए भूतकाल आता है।',
+    reason: 'बीते काम के लिए भूतकाल आता है, और एक वर्तनी गलत थी।',
     right: { text: 'मेरी बहन समुद्र के पास रहती है।', reply: 'वाह! आप वहाँ क्या करते हैं?' },
     shared: { text: 'मेरे पास एक बिल्ली है।', reply: 'अच्छा! उसका नाम क्या है?' },
   },
   de: {
     wrong: {
-      text: 'Letzte Woche kaufe ich ein neues Fahrrad.',
-      corrected: 'Letzte Woche habe ich ein neues Fahrrad gekauft.',
+      text: 'Letzte Woche kaufe ich ein Rad und es ist ser schnell.',
+      corrected: 'Letzte Woche kaufte ich ein Rad und es ist sehr schnell.',
       reply: 'Wie schön! Welche Farbe hat es?',
     },
-    reason: 'Eine abgeschlossene Handlung steht in der Vergangenheit.',
+    reason: 'Abgeschlossenes steht in der Vergangenheit, und ein Wort war falsch geschrieben.',
     right: {
       text: 'Meine Schwester wohnt am Meer und ich besuche sie oft.',
       reply: 'Hast du ein Glück! Was macht ihr dort?',
@@ -68,21 +68,21 @@ const EXAMPLES: Record<LangCode, ExampleSet> = {
   },
   zh: {
     wrong: {
-      text: '上个星期我会买一辆新自行车。',
-      corrected: '上个星期我买了一辆新自行车。',
+      text: '上个星期我会买一辆自行车，它很票亮。',
+      corrected: '上个星期我买了一辆自行车，它很漂亮。',
       reply: '真好！是什么颜色的？',
     },
-    reason: '已经完成的动作要用表示过去的形式。',
+    reason: '已经完成的动作要用过去的形式，还有一个词写错了。',
     right: { text: '我姐姐住在海边，我常常去看她。', reply: '真不错！你们在那儿做什么？' },
     shared: { text: '我有一只猫。', reply: '我很喜欢猫！它叫什么名字？' },
   },
   fr: {
     wrong: {
-      text: "La semaine dernière, j'achète un nouveau vélo.",
-      corrected: "La semaine dernière, j'ai acheté un nouveau vélo.",
+      text: "La semaine dernière, j'achète un vélo et il est tres rapide.",
+      corrected: "La semaine dernière, j'ai acheté un vélo et il est très rapide.",
       reply: 'Super ! Il est de quelle couleur ?',
     },
-    reason: 'Une action terminée se met au passé.',
+    reason: 'Une action terminée se met au passé, et un mot était mal orthographié.',
     right: {
       text: 'Ma sœur habite près de la mer et je vais souvent la voir.',
       reply: 'Quelle chance ! Que faites-vous là-bas ?',
@@ -91,11 +91,11 @@ const EXAMPLES: Record<LangCode, ExampleSet> = {
   },
   ja: {
     wrong: {
-      text: '先週、新しい自転車を買います。',
-      corrected: '先週、新しい自転車を買いました。',
+      text: '先週、自転車を買います。とてもかっこいです。',
+      corrected: '先週、自転車を買いました。とてもかっこいいです。',
       reply: 'いいですね！何色ですか？',
     },
-    reason: '終わったことには過去形を使います。',
+    reason: '終わったことには過去形を使います。書き間違いも一つあります。',
     right: {
       text: '姉は海の近くに住んでいて、よく会いに行きます。',
       reply: 'すてきですね！そこで何をしますか？',
@@ -104,23 +104,25 @@ const EXAMPLES: Record<LangCode, ExampleSet> = {
   },
 };
 
-/** A text in a known language, a mistake and a good sentence, each with the answer we want. */
+/** A text in a known language, a good one and a faulty one, each with the answer that we want. */
 export function turnExamples({ lang, explainLang, knownLangs }: LearnerContext) {
   const { wrong, right, shared } = EXAMPLES[lang];
   const { reason } = EXAMPLES[explainLang ?? lang];
-  const card = { original: wrong.text, corrected: wrong.corrected, reason, category: 'grammar' };
-  const examples = [toExample(wrong, lang, { corrections: [card] }), toExample(right, lang)];
+  const examples = [
+    toExample(right, lang, right.text),
+    toExample(wrong, lang, wrong.corrected, reason),
+  ];
 
   const knownLang = knownLangs.find((known) => known !== lang);
   if (!knownLang) return examples;
   const inKnownLang = { text: EXAMPLES[knownLang].shared.text, reply: shared.reply };
-  return [toExample(inKnownLang, knownLang, { howToSay: shared.text }), ...examples];
+  return [toExample(inKnownLang, knownLang, shared.text), ...examples];
 }
 
-function toExample({ text, reply }: Exchange, writtenIn: LangCode, findings: object = {}) {
-  const nothingFound = { corrections: [], howToSay: '' };
+function toExample({ text, reply }: Exchange, writtenIn: LangCode, corrected: string, reason = '') {
+  const entry = { original: text, corrected, reason, category: reason ? 'grammar' : 'other' };
   return {
     input: { text },
-    answer: { reply, writtenIn: ENGLISH_NAMES[writtenIn], ...nothingFound, ...findings },
+    answer: { reply, writtenIn: ENGLISH_NAMES[writtenIn], corrections: [entry] },
   };
 }

@@ -23,11 +23,10 @@ export interface TutorTurn {
 // Looser than what is asked for, because not every server holds a model to the schema.
 const givenTurnSchema = z.object({
   reply: z.string(),
-  writtenIn: z.string().catch(''),
+  writtenIn: z.enum(ENGLISH_NAMES).nullable().catch(null),
   corrections: z.array(
     correctionSchema.extend({ category: correctionSchema.shape.category.catch('other') })
   ),
-  howToSay: z.string().catch(''),
 });
 type GivenTurn = z.infer<typeof givenTurnSchema>;
 
@@ -48,11 +47,9 @@ function toCheckedTurn(given: GivenTurn, input: TurnInput): TutorTurn {
   return { reply: toPlainText(given.reply), corrections, checked: true, howToSay };
 }
 
+// The "correction" of a sentence in another language is its translation.
 function readHowToSay(given: GivenTurn, { text, learner }: TurnInput): string | null {
-  if (given.writtenIn === ENGLISH_NAMES[learner.lang]) return null;
-  // Some models offer the translation as a correction.
-  const isInKnownLang = learner.knownLangs.some((lang) => ENGLISH_NAMES[lang] === given.writtenIn);
-  const fixes = isInKnownLang ? given.corrections.map(({ corrected }) => corrected) : [];
-  const howToSay = toPlainText(given.howToSay || fixes.join(' '));
+  if (!given.writtenIn || given.writtenIn === ENGLISH_NAMES[learner.lang]) return null;
+  const howToSay = toPlainText(given.corrections.map(({ corrected }) => corrected).join(' '));
   return howToSay && !isSameAnswer(howToSay, text) ? howToSay : null;
 }

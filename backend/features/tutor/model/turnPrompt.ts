@@ -13,8 +13,8 @@ const MAX_TURN_TOKENS = 900;
 const askedTurnSchema = z.object({
   reply: z.string(),
   writtenIn: z.enum(ENGLISH_NAMES),
+  // One for every sentence: left to choose, a small model lists none. Unchanged ones get no card.
   corrections: z.array(correctionSchema),
-  howToSay: z.string(),
 });
 
 export interface TurnInput {
@@ -43,8 +43,11 @@ function turnInstructions(learner: LearnerContext): string {
     'Answer in JSON, without Markdown:',
     `"reply": react in ${language} to what the learner means, in one or two short sentences at their level, and end with a question. Draw on their "interests". Never correct or repeat the text here.`,
     '"writtenIn": the language of the text.',
-    `"corrections": one entry for each sentence of the text that has a mistake. "original" is the sentence, copied exactly. "corrected" fixes it with the fewest changes. "reason" is one short sentence in ${explainIn}. "category" is one of ${CORRECTION_CATEGORIES.join(', ')}. Leave a correct sentence alone, even if it could be more elegant.`,
-    `"howToSay": if the text is not in ${language}, it is no mistake: translate it into ${language} here. Otherwise "".`,
+    `"corrections": one entry for each sentence of the text. Of a long ${language} text, list only the sentences with a mistake.`,
+    '"original" is the sentence, copied exactly.',
+    `"corrected" is the sentence in correct ${language}: fix every mistake of grammar, spelling or word choice, and change nothing else.`,
+    `"reason" explains the change in one short sentence in ${explainIn}.`,
+    `"category" is one of ${CORRECTION_CATEGORIES.join(', ')}.`,
   ];
   if (learner.situation) lines.push('Play the other person in the "situation", and stay in it.');
   if (learner.inputMode === 'spoken') {

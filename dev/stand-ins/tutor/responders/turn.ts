@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { ENGLISH_NAMES } from '@/backend/features/tutor/model';
 import { isSameAnswer } from '@/domain/answers';
 import type { LangCode } from '@/domain/languages';
+import type { Correction } from '@/schemas/corrections';
 
 import { guessLanguage, joinSentences } from '../languages';
 import { findMistakes } from '../mistakes';
@@ -22,21 +23,24 @@ export function respondToTurn(input: unknown) {
   const { language, explainIn, knows, conversation, text } = inputSchema.parse(input);
   const writtenIn = guessLanguage(text, [language, ...knows]);
   const isInTarget = writtenIn === language;
-  const howToSay = isInTarget ? '' : translate(text, writtenIn, language);
+  const corrections = isInTarget
+    ? findMistakes(text, language, explainIn)
+    : translate(text, writtenIn, language);
+  const isStumped = !isInTarget && corrections.length === 0;
 
   const turn = conversation.filter((line) => line.learner).length;
-  const reaction = howToSay === undefined ? CANNOT_TRANSLATE : inRotation(REACTIONS, turn);
+  const reaction = isStumped ? CANNOT_TRANSLATE : inRotation(REACTIONS, turn);
   const { question } = inRotation(TOPICS, turn);
   return {
     reply: joinSentences([reaction[language], question[language]], language),
     writtenIn: ENGLISH_NAMES[writtenIn],
-    corrections: isInTarget ? findMistakes(text, language, explainIn) : [],
-    howToSay: howToSay ?? '',
+    corrections,
   };
 }
 
-function translate(text: string, from: LangCode, to: LangCode): string | undefined {
-  return PHRASEBOOK.find((phrase) => isSameAnswer(phrase[from], text))?.[to];
+function translate(text: string, from: LangCode, to: LangCode): Correction[] {
+  const phrase = PHRASEBOOK.find((known) => isSameAnswer(known[from], text));
+  return phrase ? [{ original: text, corrected: phrase[to], reason: '', category: 'other' }] : [];
 }
 
 function inRotation<Item>(items: [Item, ...Item[]], turn: number): Item {
