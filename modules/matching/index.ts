@@ -1,1 +1,3 @@
-export { MatchScreen } from './ui/MatchScreen';
+import { lazy } from 'react';
+
+export const MatchScreen = lazy(() => import('./ui/MatchScreen'));

@@ -1,3 +1,6 @@
-export { NewRoomScreen } from './ui/list/NewRoomScreen';
+import { lazy } from 'react';
+
 export { RoomListScreen } from './ui/list/RoomListScreen';
-export { RoomScreen } from './ui/room/RoomScreen';
+
+export const NewRoomScreen = lazy(() => import('./ui/list/NewRoomScreen'));
+export const RoomScreen = lazy(() => import('./ui/room/RoomScreen'));

@@ -23,7 +23,7 @@ function mayMeet({ userId, createdAt }: RequestRow, now: Date): SQL | undefined 
 
   return and(
     isWaiting,
-    gt(matchRequests.expiresAt, now),
+
     gt(matchRequests.seenAt, subMilliseconds(now, UNVOUCHED_MS)),
     ne(matchRequests.userId, userId),
     not(blockedEitherWay(userId, matchRequests.userId)),

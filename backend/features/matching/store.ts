@@ -1,4 +1,4 @@
-import { and, count, eq, gt, inArray, isNotNull, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNotNull, lte, ne, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/rows';
@@ -35,7 +35,11 @@ export async function takePlaces(db: Database, ticket: number, lanes: string[]):
 }
 
 async function endRequests(db: Database, which: SQL, ending: Ending): Promise<RequestRow[]> {
-  const ended = await db.update(matchRequests).set(ending).where(and(isWaiting, which)).returning();
+  const ended = await db
+    .update(matchRequests)
+    .set({ ...ending, seenAt: null, secondLookAt: null, expiresAt: null })
+    .where(and(isWaiting, which))
+    .returning();
   const tickets = ended.map((request) => request.ticket);
   if (tickets.length > 0) await db.delete(matchPlaces).where(inArray(matchPlaces.ticket, tickets));
   return ended;

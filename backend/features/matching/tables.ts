@@ -37,25 +37,28 @@ export const matchRequests = pgTable(
     roomId: uuid(),
     clientId: text(),
     connectionId: uuid().notNull(),
-    /** When a server last vouched for the connection. */
-    seenAt: instant().notNull(),
-    /** When to look again, among those met lately too. Null once that is done. */
-    secondLookAt: instant(),
-    expiresAt: instant().notNull(),
     createdAt: instant().notNull(),
+
+    // These three are set only while the request waits.
+    /** When a server last vouched for the connection. */
+    seenAt: instant(),
+    /** When to look once more, among those met lately too. */
+    secondLookAt: instant(),
+    expiresAt: instant(),
   },
-  (table) => {
-    const isWaiting = sql`${table.state} = 'waiting'`;
-    return [
-      uniqueIndex('one_search_a_learner').on(table.userId).where(isWaiting),
-      index().on(table.connectionId).where(isWaiting),
-      index().on(table.lang, table.seenAt).where(isWaiting),
-      index().on(table.secondLookAt).where(isWaiting),
-      index().on(table.expiresAt).where(isWaiting),
-      index().on(table.userId, table.clientId),
-      index().on(table.createdAt),
-    ];
-  }
+  // None is partial on `waiting`. After a quiet hour the planner takes such an index to be empty,
+  // and reads all of it to find one request, just when a crowd has gathered.
+  (table) => [
+    uniqueIndex('one_waiting_request_a_learner').on(
+      sql`(case when ${table.state} = 'waiting' then ${table.userId} end)`
+    ),
+    index().on(table.userId, table.clientId),
+    index('match_requests_by_connection').on(table.connectionId),
+    index('match_requests_by_language').on(table.lang, table.seenAt),
+    index('match_requests_by_second_look').on(table.secondLookAt),
+    index('match_requests_by_expiry').on(table.expiresAt),
+    index().on(table.createdAt),
+  ]
 );
 
 /** A waiting request's place in each lane where a partner might look for it. */

@@ -81,6 +81,7 @@ export const roomMembers = pgTable(
     heldUntil: instant(),
     /** The start of the peer time that has not been recorded yet. */
     inCompanySince: instant(),
+    /** Peer time has been recorded in this room, which has thereby counted toward the badges. */
     hadCompany: boolean().notNull(),
     leftAt: instant(),
     leftReason: leavingReason(),

@@ -10,7 +10,7 @@ import type { SearchIn } from '../logic/search';
 import { Preferences } from './Preferences';
 import { Waiting } from './Waiting';
 
-export function MatchScreen() {
+export default function MatchScreen() {
   const search = useSearch();
   switch (search.status) {
     case 'choosing':

@@ -114,7 +114,12 @@ export class Visit {
   private onJoined({ clientId, room, messages, elapsedMs }: Joined): void {
     const { state } = this;
     const { clock, learnerId } = this.options;
-    if (clientId !== this.clientId || (state.status !== 'joining' && !isPresent(state))) return;
+    if (state.status !== 'joining' && !isPresent(state)) return;
+    if (clientId !== this.clientId) {
+      // A link has opened another visit on top of this one, and a device has one seat.
+      if (isPresent(state)) this.end('elsewhere');
+      return;
+    }
 
     this.cancelGivingUp?.();
     this.show(room);

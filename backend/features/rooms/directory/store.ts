@@ -51,7 +51,7 @@ export async function listRooms(
   const rows = await db
     .select({ room: rooms, host: personColumns })
     .from(rooms)
-    .innerJoin(profiles, eq(profiles.id, rooms.hostId))
+    .innerJoin(profiles, and(eq(profiles.id, rooms.hostId), eq(profiles.status, 'active')))
     .where(and(isListed, eq(rooms.lang, lang), isOpenTo(db, viewerId), page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);

@@ -31,28 +31,32 @@ async function save({ db }: Platform, before: Seating, after: Seating, now: Date
   await recordMeetings(db, gathering, now);
 }
 
-/** Works out who has company now, and adds what that has earned to each learner's progress. */
-async function creditCompany(tx: Platform, before: Seating, changed: Seating, now: Date) {
-  const after = withCompany(changed, now);
+/** Adds the spells of company that a change has ended to each learner's progress. */
+async function creditCompany(tx: Platform, before: Seating, after: Seating, now: Date) {
   const tally = after.room.type === 'group' ? { rooms: 1 } : { partners: 1 };
-  const notYetCounted = userIdsOf(changed.stays.filter((stay) => !stay.hadCompany));
+  const credited = new Set<Stay>();
 
   // In id order, as progress locks a row for each learner.
   for (const stay of after.stays.toSorted((a, b) => a.userId.localeCompare(b.userId))) {
     const spell = endedSpell(before, stay, now);
-    if (spell) await recordPractice(tx, { ...spell, partner: 'people' });
-    if (stay.hadCompany && notYetCounted.includes(stay.userId)) {
-      await addToTallies(tx, stay.userId, tally);
-    }
+    if (!spell) continue;
+    await recordPractice(tx, { ...spell, partner: 'people' });
+    if (!stay.hadCompany) await addToTallies(tx, stay.userId, tally);
+    credited.add(stay);
   }
-  return after;
+
+  const stays = after.stays.map((stay) =>
+    credited.has(stay) ? { ...stay, hadCompany: true } : stay
+  );
+  return { ...after, stays };
 }
 
 /** Makes a change to a locked room, with all that follows from it, and tells the members. */
 export async function applyChange(tx: Platform, before: Seating, change: Change): Promise<Roster> {
   const now = tx.clock.now();
   const next = { ...before, room: { ...before.room, revision: before.room.revision + 1 } };
-  const after = await creditCompany(tx, before, withConsequences(change(next, now), now), now);
+  const settled = withConsequences(change(next, now), now);
+  const after = await creditCompany(tx, before, withCompany(settled, now), now);
   await save(tx, before, after, now);
 
   const roster = rosterAfter(before, after, await findProfiles(tx.db, userIdsOf(seated(after))));

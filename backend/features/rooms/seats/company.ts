@@ -15,7 +15,7 @@ export function withCompany(seating: Seating, now: Date): Seating {
   const connected = seated(seating).filter((stay) => stay.connectionId !== null);
   const stays = seating.stays.map((stay) =>
     connected.length > 1 && connected.includes(stay)
-      ? { ...stay, inCompanySince: stay.inCompanySince ?? now, hadCompany: true }
+      ? { ...stay, inCompanySince: stay.inCompanySince ?? now }
       : { ...stay, inCompanySince: null }
   );
   return { ...seating, stays };

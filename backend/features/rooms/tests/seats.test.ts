@@ -207,5 +207,7 @@ test('peer time counts only while someone else is in the room', async () => {
   await leave(ana, roomId);
 
   expect([await secondsToday(ana), await secondsToday(ben)]).toEqual([73, 73]);
-  expect(await ana.api.progress.summary.query()).toMatchObject({ streak: 1 });
+  const { streak, badges } = await ana.api.progress.summary.query();
+  expect(streak).toBe(1);
+  expect(badges.filter(({ earnedAt }) => earnedAt)).toMatchObject([{ code: 'first_room' }]);
 });

@@ -24,7 +24,7 @@ import { trpc } from '@/state/server';
 
 import { useRoomLanguage } from '../../data/roomList';
 
-export function NewRoomScreen() {
+export default function NewRoomScreen() {
   const { t } = useTranslation('rooms');
   const router = useRouter();
   const profile = useProfile();

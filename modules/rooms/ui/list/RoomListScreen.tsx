@@ -47,7 +47,7 @@ export function RoomListScreen() {
       scroll={false}
       right={
         <IconButton
-          icon="people-circle-outline"
+          icon="people-outline"
           label={t('safety:recent.title')}
           onPress={() => router.push('/recent-people')}
         />

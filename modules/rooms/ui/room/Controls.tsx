@@ -93,6 +93,6 @@ function Control(button: ComponentProps<typeof IconButton>) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', justifyContent: 'center', padding: space.sm },
+  bar: { flexDirection: 'row', justifyContent: 'center', paddingVertical: space.sm },
   control: { flex: 1, maxWidth: 112, alignItems: 'center', gap: 2 },
 });

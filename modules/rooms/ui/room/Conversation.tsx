@@ -76,6 +76,7 @@ function Stage({ visit, presence, onChoose }: ConversationProps) {
           <SpeakerGrid presence={presence} onChoose={onChoose} />
         )}
       </ScrollView>
+      <View style={styles.divider} />
       <Controls visit={visit} presence={presence} onPartnerOptions={choosePartner} />
     </View>
   );
@@ -95,12 +96,18 @@ function ElapsedTime({ since }: { since: Date }) {
 const useStyles = themedStyles(({ colors }) => ({
   // The people scroll within their share, so that the chat keeps some room above a keyboard.
   stage: {
-    maxHeight: '60%',
+    maxHeight: '66%',
     borderBottomLeftRadius: radius.xl,
     borderBottomRightRadius: radius.xl,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  people: { gap: space.md, paddingTop: space.md, paddingHorizontal: space.gutter },
+  people: { gap: space.md, paddingVertical: space.md, paddingHorizontal: space.gutter },
+  divider: {
+    height: 1,
+    marginHorizontal: space.gutter,
+    marginBottom: space.xs,
+    backgroundColor: colors.line,
+  },
   timer: { paddingRight: space.md },
 }));

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MicSettingsButton } from '@/components/MicSettingsButton';
 import { Notice } from '@/components/Notice';
 import { useProfile } from '@/hooks/useProfile';
 
@@ -13,7 +15,12 @@ export function RoomNotice({ presence: { status, audio } }: { presence: Presence
   const isAccountMuted = useProfile().isMuted;
   const isInterrupted = useSound(audio, (sound) => sound.status === 'interrupted');
   const microphoneProblem = useSound(audio, microphoneProblemOf);
-  const onPress = () => void audio?.retry();
+  const [hasRetried, setHasRetried] = useState(false);
+
+  function retry() {
+    setHasRetried(true);
+    void audio?.retry();
+  }
 
   if (status === 'reconnecting') {
     return <Notice tone="warning" icon="sync-outline" message={t('notices.reconnecting')} />;
@@ -24,18 +31,22 @@ export function RoomNotice({ presence: { status, audio } }: { presence: Presence
         tone="warning"
         icon="volume-mute-outline"
         message={t('notices.interrupted')}
-        action={{ label: t('notices.resume'), onPress }}
+        action={{ label: t('notices.resume'), onPress: retry }}
       />
     );
   }
   if (isAccountMuted) return <Notice tone="warning" message={t('safety:refusals.muted')} />;
   if (!microphoneProblem) return null;
   return (
-    <Notice
-      tone="warning"
-      icon="mic-off-outline"
-      message={t(`notices.microphone.${microphoneProblem}`)}
-      action={{ label: t('common:retry'), onPress }}
-    />
+    <>
+      <Notice
+        tone="warning"
+        icon="mic-off-outline"
+        message={t(`notices.microphone.${microphoneProblem}`)}
+        action={{ label: t('common:retry'), onPress: retry }}
+      />
+      {/* A second refusal comes without a question, so only the settings can undo it. */}
+      {microphoneProblem === 'denied' && hasRetried && <MicSettingsButton />}
+    </>
   );
 }

@@ -19,7 +19,7 @@ import { MemberSheet } from './MemberSheet';
 // A link that was cut short is answered like any other that leads to no room.
 const roomIdSchema = idSchema.catch('00000000-0000-0000-0000-000000000000');
 
-export function RoomScreen() {
+export default function RoomScreen() {
   const roomId = roomIdSchema.parse(useLocalSearchParams().id);
   return <RoomVisit key={roomId} roomId={roomId} />;
 }
