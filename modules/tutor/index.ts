@@ -1,5 +1,5 @@
 export { startSession } from './data/sessions';
-export { cacheTurn, useTranscript } from './data/transcripts';
+export { cacheTurn, forgetTranscript, useTranscript } from './data/transcripts';
 export { useHints, type Hints } from './data/useHints';
 export { TutorChatScreen } from './ui/chat/TutorChatScreen';
 export { GrowingBubble } from './ui/transcript/GrowingBubble';

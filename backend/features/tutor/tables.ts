@@ -53,11 +53,12 @@ export const aiSessions = pgTable(
       table.startedAt,
       table.id
     ),
+    // `lastActiveAt` changes every second of a call, and is far cheaper to write if no index has it.
     index('ai_sessions_open')
       .on(table.userId)
       .where(sql`${table.endedAt} is null`),
     index('ai_sessions_unused')
-      .on(table.lastActiveAt)
+      .on(table.id)
       .where(sql`${table.messageCount} = 0`),
   ]
 );
@@ -73,6 +74,8 @@ export const aiMessages = pgTable(
     turn: integer().notNull(),
     role: messageRole().notNull(),
     text: text().notNull(),
+    /** Stays empty: a line is spoken afresh when it is replayed. */
+    audioUrl: text(),
     createdAt: instant().notNull(),
     // The rest is set on the learner's lines only.
     clientId: text(),

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 
 import type { LangCode } from '@/domain/languages';
 import { useProfile } from '@/hooks/useProfile';
+import { forgetTranscript } from '@/modules/tutor';
 import type { HistoryPageRequest, SessionSummary } from '@/schemas/history';
 import type { Page } from '@/schemas/paging';
 import { queryClient, trpc } from '@/state/server';
@@ -41,7 +42,7 @@ export function useDeleteSession() {
   return useMutation(
     trpc.history.delete.mutationOptions({
       onSuccess(_nothing, { id }) {
-        queryClient.removeQueries(trpc.history.get.queryFilter({ id }));
+        forgetTranscript(id);
         queryClient.setQueriesData<SessionPages>(
           trpc.history.list.pathFilter(),
           (list) => list && without(id, list)

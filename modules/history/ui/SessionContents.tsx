@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CorrectionCard } from '@/components/CorrectionCard';
+import { SayButton } from '@/components/SayButton';
 import { EmptyState } from '@/components/ScreenStates';
 import { SegmentedSwitch } from '@/components/SegmentedSwitch';
 import { space } from '@/config/theme';
@@ -43,7 +44,10 @@ export function SessionContents({ transcript }: { transcript: Transcript }) {
         />
       </View>
       {part === 'transcript' && (
-        <Rows items={messages} draw={(line) => <TranscriptRow line={line} lang={lang} />} />
+        <Rows
+          items={messages}
+          draw={(line) => <TranscriptRow line={line} lang={lang} Actions={SayButton} />}
+        />
       )}
       {part === 'corrections' && (
         <Rows

@@ -17,7 +17,7 @@ export function SessionDetailScreen() {
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const transcript = useTranscript(id);
-  if (transcript.data && !transcript.isGone) return <SessionDetail transcript={transcript.data} />;
+  if (transcript.data) return <SessionDetail transcript={transcript.data} />;
 
   return (
     <Screen title={t('detail.title')} backTo="/history">

@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type MutationScope } from '@tanstack/react-query';
 import * as z from 'zod';
 
 import type { LangCode } from '@/domain/languages';
 import type { ApiInputs } from '@/lib/api';
+import { usePorts } from '@/lib/ports';
 import { langSchema } from '@/schemas/common';
 import type { AiSession, Transcript } from '@/schemas/tutor';
 import { storedValue } from '@/state/accountStorage';
@@ -32,6 +33,11 @@ export async function startSession(request: ApiInputs['tutor']['start']): Promis
   return transcript;
 }
 
+/** A session's changes go out one at a time, so that End, say, never overtakes a message. */
+export function queueOf(sessionId: string): MutationScope {
+  return { id: sessionId };
+}
+
 export function useExplainIn({ id, lang }: AiSession) {
   return useMutation({
     async mutationFn(explainLang: LangCode | null) {
@@ -39,7 +45,18 @@ export function useExplainIn({ id, lang }: AiSession) {
       void explainLangs.set({ ...explainLangs.get(), [lang]: explainLang });
       await changeTranscript(id, (transcript) => ({ ...transcript, explainLang }));
     },
-    // Shared with sending, so that a message never overtakes the choice made before it.
-    scope: { id },
+    scope: queueOf(id),
+  });
+}
+
+export function useEndSession(id: string) {
+  const { clock } = usePorts();
+  return useMutation({
+    mutationFn: () => api.tutor.end.mutate({ sessionId: id }),
+    onSuccess() {
+      const endedAt = clock.now().toISOString();
+      return changeTranscript(id, (transcript) => ({ ...transcript, endedAt }));
+    },
+    scope: queueOf(id),
   });
 }

@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { isRefusal } from '@/lib/api';
+import { idSchema } from '@/schemas/common';
 import type { Transcript, Turn } from '@/schemas/tutor';
 import { queryClient, trpc } from '@/state/server';
 
@@ -8,8 +10,15 @@ import { withTurn } from '../logic/transcript';
 
 export function useTranscript(id: string) {
   const { data, error, refetch } = useQuery(trpc.history.get.queryOptions({ id }));
-  // The cache may still hold a session that the server has since let go.
-  return { data, error, refetch, isGone: isRefusal(error, 'server:refusals.notFound') };
+  const isGone = !idSchema.safeParse(id).success || isRefusal(error, 'server:refusals.notFound');
+
+  // Only on leaving: removing a query that is in use would fetch it again.
+  useEffect(() => (isGone ? () => forgetTranscript(id) : undefined), [isGone, id]);
+  return { data: isGone ? undefined : data, error, refetch, isGone };
+}
+
+export function forgetTranscript(id: string): void {
+  queryClient.removeQueries(trpc.history.get.queryFilter({ id }));
 }
 
 export async function changeTranscript(

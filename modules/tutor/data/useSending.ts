@@ -1,14 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { SECOND_MS } from '@/domain/durations';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { isRefusal } from '@/lib/api';
-import type { Transcript, Turn } from '@/schemas/tutor';
+import { isRefusal, toFailure } from '@/lib/api';
+import { sendSchema, type Transcript } from '@/schemas/tutor';
 import { api, queryClient, trpc } from '@/state/server';
 
 import { wasSentAs } from '../logic/transcript';
 import { markAnswered, returnToDraft, takeFromDraft, useOutgoing, type Outgoing } from './outgoing';
+import { queueOf } from './sessions';
 import { cacheTurn } from './transcripts';
+
+const RESEND_AFTER_MS = 3 * SECOND_MS;
 
 export type Sending = { send: (text: string) => void } & (
   | { status: 'ready' }
@@ -17,28 +21,30 @@ export type Sending = { send: (text: string) => void } & (
 );
 
 const isOutOfCredit = (error: unknown) => isRefusal(error, 'billing:refusals.noCredit');
+const isUnreachable = (error: unknown) => toFailure(error).kind === 'unreachable';
 
-async function deliver(message: Outgoing): Promise<Turn> {
-  const { sessionId, clientId, text } = message;
-  try {
-    const turn = await api.tutor.send.mutate({ sessionId, clientId, text });
-    await cacheTurn(sessionId, turn);
-    return turn;
-  } catch (error) {
-    returnToDraft(message);
-    // The session may have closed, or have saved a turn whose answer never arrived.
-    void queryClient.invalidateQueries(trpc.history.get.queryFilter({ id: sessionId }));
-    throw error;
-  }
+function useDelivery(sessionId: string) {
+  return useMutation({
+    mutationFn: (message: Outgoing) => api.tutor.send.mutate(sendSchema.parse(message)),
+    scope: queueOf(sessionId),
+    // Wren may have answered all the same, and asking again under the same id costs nothing.
+    retry: (_failures, error) => isUnreachable(error),
+    retryDelay: RESEND_AFTER_MS,
+    async onSuccess(turn, message) {
+      await cacheTurn(message.sessionId, turn);
+      markAnswered(message);
+    },
+    onError(_error, message) {
+      returnToDraft(message);
+      // The session may have closed in the meantime.
+      void queryClient.invalidateQueries(trpc.history.get.queryFilter({ id: message.sessionId }));
+    },
+  });
 }
 
 export function useSending(transcript: Transcript, onOutOfCredit: () => void): Sending {
   const outgoing = useOutgoing(transcript.lang);
-  const delivery = useMutation({
-    mutationFn: deliver,
-    onSuccess: (_turn, message) => markAnswered(message),
-    scope: { id: transcript.id },
-  });
+  const delivery = useDelivery(transcript.id);
   useAnnouncement(delivery.data?.reply);
 
   const resume = useEffectEvent(() => {

@@ -16,7 +16,6 @@ const ANSWER = {
   reply: '¡Vaya! ¿Por qué?',
   writtenIn: 'Spanish',
   corrections: [CARD],
-  howToSay: '',
 };
 
 test('a turn costs one message, and is saved with the opener and its cards', async () => {
@@ -122,7 +121,8 @@ test.each([
 
 test('a message in a known language gets how to say it, and no card', async () => {
   const chat = await openPaidChat(server);
-  server.tutor.script({ output: { ...ANSWER, writtenIn: 'English', howToSay: 'Estoy cansado.' } });
+  const corrections = [{ ...CARD, original: 'I am tired', corrected: 'Estoy cansado.' }];
+  server.tutor.script({ output: { ...ANSWER, writtenIn: 'English', corrections } });
 
   await chat.send('I am tired');
 

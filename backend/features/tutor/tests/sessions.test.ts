@@ -146,7 +146,7 @@ test('a full session refuses the next turn, uncharged', async () => {
   expect(await chat.messagesLeft()).toBe(59);
 });
 
-test('a turn whose session is deleted under it is refunded', async () => {
+test('deleting a session while its reply streams does not make the reply free', async () => {
   const chat = await openPaidChat(server);
   const held = server.tutor.hold();
   const outcome = chat.send().catch((error) => error);
@@ -156,7 +156,7 @@ test('a turn whose session is deleted under it is refunded', async () => {
   held.release();
 
   expect(await outcome).toMatchObject(NOT_FOUND);
-  expect(await chat.messagesLeft()).toBe(60);
+  expect(await chat.messagesLeft()).toBe(59);
 });
 
 test("knowing the id of another learner's session gives nothing", async () => {

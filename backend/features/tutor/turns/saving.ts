@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { addToTallies, recordPractice } from '@/backend/features/progress';
-import { inTransaction, notFound, type Platform } from '@/backend/platform';
+import { inTransaction, type Platform } from '@/backend/platform';
 import type { Profile } from '@/schemas/accounts';
-import type { Turn } from '@/schemas/tutor';
 
 import type { TutorTurn } from '../model';
 import { lockSession, updateSession, type Session } from '../sessions/store';
 import { unsavedLinesOf } from '../transcripts/service';
 import { deleteTurn, insertLines, type SavedTurn } from '../transcripts/store';
-import { chatSeconds, toTurn, type TurnRequest } from './rules';
+import { chatSeconds, type TurnRequest } from './rules';
 
 export interface TurnInProgress {
   learner: Profile;
@@ -19,15 +18,16 @@ export interface TurnInProgress {
   replaced: SavedTurn | undefined;
 }
 
+/** Gives nothing if the session has been deleted. */
 export function saveTurn(
   platform: Platform,
   turn: TurnInProgress,
   answer: TutorTurn
-): Promise<Turn> {
+): Promise<SavedTurn | undefined> {
   return inTransaction(platform, async (tx) => {
-    // While the model wrote, other turns may have been saved, or the session deleted.
+    // While the model wrote, other turns may have been saved.
     const session = await lockSession(tx.db, turn.session);
-    if (!session) throw notFound();
+    if (!session) return undefined;
     turn.request.signal?.throwIfAborted();
 
     const now = tx.clock.now();
@@ -39,7 +39,7 @@ export function saveTurn(
     await storeLines(tx, session, saved);
     await updateSession(tx.db, session, { messageCount, opener: null, lastActiveAt: now });
     await countProgress(tx, { ...turn, session }, saved);
-    return toTurn(saved);
+    return saved;
   });
 }
 

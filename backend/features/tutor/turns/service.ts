@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
 import { refundMessage, reserveMessage, settleMessage } from '@/backend/features/billing';
-import { inTransaction, Refusal, type Platform } from '@/backend/platform';
+import { inTransaction, notFound, Refusal, type Platform } from '@/backend/platform';
 import type { Profile } from '@/schemas/accounts';
 import type { Turn } from '@/schemas/tutor';
 
@@ -11,13 +11,13 @@ import { refusingModelErrors } from '../modelRefusal';
 import { contextOf } from '../sessions/rules';
 import { requireOpen, requireSession } from '../sessions/service';
 import { recentLines } from '../transcripts/service';
-import { findSentTurn } from '../transcripts/store';
+import { findSentTurn, type SavedTurn } from '../transcripts/store';
 import { MAX_TURNS_PER_SESSION, replaces, toTurn, type TurnRequest } from './rules';
 import { saveTurn, type TurnInProgress } from './saving';
 
 /**
  * One exchange with Wren, for chat, voice and lessons alike. A repeat of a `clientId` waits for the
- * first call and gives its answer. A turn that fails stores nothing and costs nothing.
+ * first call and gives its answer. A model error stores nothing and costs nothing.
  */
 export function takeTurn(
   platform: Platform,
@@ -38,12 +38,20 @@ export function takeTurn(
     }
 
     const turn = { learner, session, request, replaced: earlier };
-    if (request.paidWith === 'message') return answerForOneMessage(platform, turn);
-    return saveTurn(platform, turn, await askWren(platform, turn));
+    const saved =
+      request.paidWith === 'message'
+        ? await answerForOneMessage(platform, turn)
+        : await saveTurn(platform, turn, await askWren(platform, turn));
+    // Refused only after paying: the reply has streamed, and deleting must not make it free.
+    if (!saved) throw notFound();
+    return toTurn(saved);
   });
 }
 
-async function answerForOneMessage(platform: Platform, turn: TurnInProgress): Promise<Turn> {
+async function answerForOneMessage(
+  platform: Platform,
+  turn: TurnInProgress
+): Promise<SavedTurn | undefined> {
   const { id: sessionId, userId: learnerId, kind, lang } = turn.session;
   const use = { learnerId, sessionId, kind, lang };
 

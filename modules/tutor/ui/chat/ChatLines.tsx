@@ -3,7 +3,9 @@ import { useStore } from 'zustand';
 
 import { Bubble } from '@/components/Bubble';
 import { MessageList } from '@/components/MessageList';
+import { SayButton } from '@/components/SayButton';
 import type { Transcript, TranscriptLine } from '@/schemas/tutor';
+import { useConnectivity } from '@/state/connectivity';
 
 import type { Outgoing } from '../../data/outgoing';
 import { useReplyStore, type ReplyStore } from '../../data/useReplyStore';
@@ -53,7 +55,7 @@ export function ChatLines({ transcript, unanswered: message }: ChatLinesProps) {
         case 'awaited':
           return <AwaitedReply to={row.message} replies={replies} />;
         default:
-          return <TranscriptRow line={row} lang={lang} />;
+          return <TranscriptRow line={row} lang={lang} Actions={SayButton} />;
       }
     },
     [lang, replies]
@@ -72,5 +74,6 @@ export function ChatLines({ transcript, unanswered: message }: ChatLinesProps) {
 
 function AwaitedReply({ to, replies }: { to: Outgoing; replies: ReplyStore }) {
   const text = useStore(replies, (reply) => (reply.clientId === to.clientId ? reply.text : ''));
+  if (useConnectivity() === 'offline' && text === '') return null;
   return <GrowingBubble text={text} lang={to.lang} />;
 }

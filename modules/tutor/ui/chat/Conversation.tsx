@@ -19,6 +19,7 @@ export function Conversation({ transcript }: { transcript: Transcript }) {
   const sending = useSending(transcript, () => router.push('/paywall'));
 
   const isOpen = transcript.endedAt === null;
+  const isWaiting = sending.status === 'waiting' && sending.message.sessionId === transcript.id;
   const language = NATIVE_NAMES[transcript.lang];
   const newChat = { label: t('chat.new'), onPress: () => router.replace('/chat') };
 
@@ -36,10 +37,7 @@ export function Conversation({ transcript }: { transcript: Transcript }) {
         )
       }
     >
-      <ChatLines
-        transcript={transcript}
-        unanswered={sending.status === 'waiting' ? sending.message : undefined}
-      />
+      <ChatLines transcript={transcript} unanswered={isWaiting ? sending.message : undefined} />
     </Screen>
   );
 }

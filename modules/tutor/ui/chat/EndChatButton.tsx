@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,8 @@ import { showToast } from '@/components/Toast';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useOfflineReason } from '@/hooks/useOfflineReason';
-import { trpc } from '@/state/server';
+
+import { useEndSession } from '../../data/sessions';
 
 export function EndChatButton({ sessionId }: { sessionId: string }) {
   const { t } = useTranslation('tutor');
@@ -15,17 +15,13 @@ export function EndChatButton({ sessionId }: { sessionId: string }) {
   const goBack = useGoBack();
   const errorText = useErrorText();
   const isOffline = useOfflineReason() !== undefined;
-  // In the session's scope, it waits for a reply that is on its way.
-  const ending = useMutation(trpc.tutor.end.mutationOptions({ scope: { id: sessionId } }));
+  const ending = useEndSession(sessionId);
 
   function end() {
-    ending.mutate(
-      { sessionId },
-      {
-        onSuccess: ({ isSaved }) => (isSaved ? router.replace(`/sessions/${sessionId}`) : goBack()),
-        onError: (error) => showToast(errorText(error), 'danger'),
-      }
-    );
+    ending.mutate(undefined, {
+      onSuccess: ({ isSaved }) => (isSaved ? router.replace(`/sessions/${sessionId}`) : goBack()),
+      onError: (error) => showToast(errorText(error), 'danger'),
+    });
   }
 
   return (
