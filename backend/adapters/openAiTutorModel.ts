@@ -93,6 +93,8 @@ function toModelError(error: unknown): ModelError {
   if (error instanceof ModelError) return error;
   if (error instanceof APIConnectionError) return new ModelError('unreachable');
   if (error instanceof RateLimitError) return new ModelError('busy', error.status);
-  if (error instanceof APIError && error.status) return new ModelError('refused', error.status);
+  if (error instanceof APIError && typeof error.status === 'number') {
+    return new ModelError('refused', error.status);
+  }
   return new ModelError('interrupted');
 }

@@ -24,7 +24,7 @@ export interface Script {
   script(...calls: ScriptedCall[]): void;
   /** Queues a call that is answered only when it is released. */
   hold(call?: ScriptedCall): HeldCall;
-  takeNext(): Promise<ScriptedCall>;
+  takeNext: () => Promise<ScriptedCall>;
 }
 
 export function createScript(): Script {

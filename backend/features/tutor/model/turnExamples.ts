@@ -7,6 +7,12 @@ interface Exchange {
   reply: string;
 }
 
+interface Example extends Exchange {
+  writtenIn: LangCode;
+  corrected: string;
+  reason: string;
+}
+
 interface ExampleSet {
   /** Every language makes the same mistakes, so that any set's `reason` explains any other's. */
   wrong: Exchange & { corrected: string };
@@ -106,23 +112,23 @@ const EXAMPLES: Record<LangCode, ExampleSet> = {
 
 /** A text in a known language, a good one and a faulty one, each with the answer that we want. */
 export function turnExamples({ lang, explainLang, knownLangs }: LearnerContext) {
+  const reasonLang = explainLang ?? lang;
   const { wrong, right, shared } = EXAMPLES[lang];
-  const { reason } = EXAMPLES[explainLang ?? lang];
-  const examples = [
-    toExample(right, lang, right.text),
-    toExample(wrong, lang, wrong.corrected, reason),
+  const examples: Example[] = [
+    { ...right, writtenIn: lang, corrected: right.text, reason: '' },
+    { ...wrong, writtenIn: lang, reason: EXAMPLES[reasonLang].reason },
   ];
-
   const knownLang = knownLangs.find((known) => known !== lang);
-  if (!knownLang) return examples;
-  const inKnownLang = { text: EXAMPLES[knownLang].shared.text, reply: shared.reply };
-  return [toExample(inKnownLang, knownLang, shared.text), ...examples];
+  if (knownLang) {
+    const { text } = EXAMPLES[knownLang].shared;
+    examples.unshift({ ...shared, text, writtenIn: knownLang, corrected: shared.text, reason: '' });
+  }
+  return examples.map((example) => toMessages(example, reasonLang));
 }
 
-function toExample({ text, reply }: Exchange, writtenIn: LangCode, corrected: string, reason = '') {
-  const entry = { original: text, corrected, reason, category: reason ? 'grammar' : 'other' };
-  return {
-    input: { text },
-    answer: { reply, writtenIn: ENGLISH_NAMES[writtenIn], corrections: [entry] },
-  };
+function toMessages({ text, reply, writtenIn, corrected, reason }: Example, reasonLang: LangCode) {
+  const explainIn = ENGLISH_NAMES[reasonLang];
+  const category = reason ? 'grammar' : 'other';
+  const corrections = [{ original: text, corrected, explainIn, reason, category }];
+  return { input: { text }, answer: { reply, writtenIn: ENGLISH_NAMES[writtenIn], corrections } };
 }

@@ -9,14 +9,6 @@ import { turnExamples } from './turnExamples';
 
 const MAX_TURN_TOKENS = 900;
 
-// The reply comes first, so that the learner reads it while the cards are still being written.
-const askedTurnSchema = z.object({
-  reply: z.string(),
-  writtenIn: z.enum(ENGLISH_NAMES),
-  // One for every sentence: left to choose, a small model lists none. Unchanged ones get no card.
-  corrections: z.array(correctionSchema),
-});
-
 export interface TurnInput {
   learner: LearnerContext;
   /** Oldest first, without `text`. Lines that do not fit the model's context are left out. */
@@ -30,9 +22,22 @@ export function turnPrompt({ learner, history, text }: TurnInput): Prompt {
     instructions: turnInstructions(learner),
     examples: turnExamples(learner),
     input: { ...describeLearner(learner), conversation, text },
-    answerSchema: askedTurnSchema,
+    answerSchema: turnSchema(learner),
     maxTokens: MAX_TURN_TOKENS,
   }));
+}
+
+function turnSchema(learner: LearnerContext) {
+  const { original, corrected, reason, category } = correctionSchema.shape;
+  // Naming the language just before the reason keeps a small model from drifting out of it.
+  const explainIn = z.enum([describeLearner(learner).explainIn]);
+  return z.object({
+    // First, so that the learner reads it while the cards are still being written.
+    reply: z.string(),
+    writtenIn: z.enum(ENGLISH_NAMES),
+    // One for each sentence: left to choose, a small model lists none. Unchanged ones get no card.
+    corrections: z.array(z.object({ original, corrected, explainIn, reason, category })),
+  });
 }
 
 function turnInstructions(learner: LearnerContext): string {
@@ -46,7 +51,7 @@ function turnInstructions(learner: LearnerContext): string {
     `"corrections": one entry for each sentence of the text. Of a long ${language} text, list only the sentences with a mistake.`,
     '"original" is the sentence, copied exactly.',
     `"corrected" is the sentence in correct ${language}: fix every mistake of grammar, spelling or word choice, and change nothing else.`,
-    `"reason" explains the change in one short sentence in ${explainIn}.`,
+    `"reason" explains the change in ${explainIn}, in at most 12 words. Put 'single quotes' around words.`,
     `"category" is one of ${CORRECTION_CATEGORIES.join(', ')}.`,
   ];
   if (learner.situation) lines.push('Play the other person in the "situation", and stay in it.');
