@@ -1,6 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useHeldExit } from '@/hooks/useHeldExit';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -14,22 +12,8 @@ interface ExitGuardProps {
 
 /** Asks before Back, a swipe or Android's button closes the screen that it is on. */
 export function ExitGuard({ isActive, ...question }: ExitGuardProps) {
-  const navigation = useNavigation();
-  const [heldExit, setHeldExit] = useState<NavigationAction>();
-  usePreventRemove(isActive, ({ data }) => setHeldExit(data.action));
-
-  function exit() {
-    setHeldExit(undefined);
-    if (heldExit) navigation.dispatch(heldExit);
-  }
-
+  const { isHeld, leave, stay } = useHeldExit(isActive);
   return (
-    <ConfirmDialog
-      destructive
-      isOpen={heldExit !== undefined}
-      onConfirm={exit}
-      onCancel={() => setHeldExit(undefined)}
-      {...question}
-    />
+    <ConfirmDialog destructive isOpen={isHeld} onConfirm={leave} onCancel={stay} {...question} />
   );
 }

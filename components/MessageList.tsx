@@ -4,13 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/config/theme';
+import { useFollowEnd } from '@/hooks/useFollowEnd';
 
-const STICK_TO_NEWEST = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  // An animated scroll cannot keep up with a reply that is streaming in.
-  animateAutoScrollToBottom: false,
-};
+const START_AT_NEWEST = { startRenderingFromBottom: true };
 
 interface MessageListProps<Message> {
   /** Oldest first. */
@@ -31,12 +27,17 @@ export function MessageList<Message>(props: MessageListProps<Message>) {
   const { messages, keyOf, renderMessage, isOwn, onLoadOlder, header, empty } = props;
   const { t } = useTranslation('common');
   const list = useRef<FlashListRef<Message>>(null);
+  const scrollToEnd = useCallback(
+    () => list.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
+    []
+  );
+  const { follow, keepUp, onScroll } = useFollowEnd(scrollToEnd);
 
   const lastOwn = isOwn && messages.findLast(isOwn);
   const lastOwnKey = lastOwn === undefined ? undefined : keyOf(lastOwn);
   useEffect(() => {
-    if (lastOwnKey !== undefined) list.current?.scrollToEnd({ animated: false });
-  }, [lastOwnKey]);
+    if (lastOwnKey !== undefined) follow();
+  }, [lastOwnKey, follow]);
 
   const renderItem = useCallback<ListRenderItem<Message>>(
     ({ item }) => <View style={styles.row}>{renderMessage(item)}</View>,
@@ -44,7 +45,7 @@ export function MessageList<Message>(props: MessageListProps<Message>) {
   );
 
   return (
-    <View role="log" aria-label={t('messages')} style={styles.log}>
+    <View role="log" aria-label={t('messages')} onLayout={keepUp} style={styles.log}>
       {messages.length === 0 ? (
         empty
       ) : (
@@ -54,7 +55,9 @@ export function MessageList<Message>(props: MessageListProps<Message>) {
           data={messages}
           keyExtractor={keyOf}
           renderItem={renderItem}
-          maintainVisibleContentPosition={STICK_TO_NEWEST}
+          maintainVisibleContentPosition={START_AT_NEWEST}
+          onScroll={onScroll}
+          onContentSizeChange={keepUp}
           onStartReached={onLoadOlder}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={header}

@@ -14,7 +14,7 @@ import { Motion } from './Motion';
 import { Text } from './Text';
 
 const SHOWN_FOR_MS = 4 * SECOND_MS;
-const BELOW_HEADER = 64;
+export const BELOW_HEADER = 64;
 
 const ICONS = {
   brand: 'checkmark-circle-outline',

@@ -40,7 +40,7 @@ const SYSTEM_SCRIPTS: Partial<Record<string, { iosFamily: string; lineRatio: num
 };
 
 /** Phones scale points by the reader's text size. Browsers do that only for `rem`. */
-function scalable(points: number): number {
+export function scalable(points: number): number {
   // react-native-web takes CSS lengths, which React Native's types do not describe.
   return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 }

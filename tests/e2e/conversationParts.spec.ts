@@ -10,6 +10,11 @@ test.beforeEach(async ({ page, learner }) => {
   await chatScreen(page).open();
 });
 
+function heightBelowView(page) {
+  const scroller = chatScreen(page).lines.locator('[tabindex="0"]').first();
+  return scroller.evaluate((list) => list.scrollHeight - list.scrollTop - list.clientHeight);
+}
+
 test('Japanese is tagged as Japanese on a device that is set to Chinese', async ({ page }) => {
   const chat = chatScreen(page);
   await expect(chat.input).toHaveAttribute('lang', 'ja');
@@ -44,4 +49,24 @@ test('the list follows the newest message, and returns to it after a send', asyn
   await expect(line(1)).toBeInViewport();
   await expect(line(8)).not.toBeInViewport();
   await say(9);
+
+  // As when the keyboard opens.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await chat.input.fill('一\n二\n三');
+  await expect.poll(() => heightBelowView(page)).toBeLessThan(2);
+});
+
+test('a long chat opens at its newest message', async ({ page, learner }) => {
+  const sessionId = new URL(page.url()).searchParams.get('session');
+  for (let turn = 1; turn <= 20; turn++) {
+    await learner.api.tutor.send.mutate({
+      sessionId,
+      clientId: `turn-${turn}`,
+      text: 'こんにちは。'.repeat(turn),
+    });
+  }
+
+  await page.reload();
+  await expect(page.getByText('こんにちは。'.repeat(20))).toBeVisible();
+  await expect.poll(() => heightBelowView(page)).toBeLessThan(2);
 });

@@ -21,7 +21,7 @@ test('a changed name is not lost without a question', async ({ page, learner, li
 
   await press(page, 'Edit profile');
   await name.fill('  Ana   María ');
-  await page.evaluate(() => history.back());
+  await press(page, 'Back');
   await press(page, 'Keep editing');
   link.cut();
   await press(page, 'Save');
@@ -32,6 +32,20 @@ test('a changed name is not lost without a question', async ({ page, learner, li
   await expect(page.getByRole('button', { name: 'Edit profile' })).toContainText('Ana María');
   await expect(page).toHaveURL('/settings');
   expect((await learner.api.profile.get.query()).displayName).toBe('Ana María');
+});
+
+test('the browser’s own Back button asks too', async ({ page, context }) => {
+  await page.goto('/settings');
+  await press(page, 'Interests');
+  await page.getByRole('checkbox', { name: 'Music' }).click();
+
+  // `page.goBack` would wait for a navigation that is held back.
+  const browser = await context.newCDPSession(page);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+
+  await press(page, 'Discard');
+  await expect(page.getByRole('button', { name: 'Interests' })).toContainText('None chosen yet');
 });
 
 test('the last language cannot be removed, and another takes over from the active one', async ({
