@@ -1,6 +1,6 @@
 export { startSession } from './data/sessions';
 export { cacheTurn, forgetTranscript, useTranscript } from './data/transcripts';
-export { useHints, type Hints } from './data/useHints';
+export { useHints } from './data/useHints';
 export { TutorChatScreen } from './ui/chat/TutorChatScreen';
 export { GrowingBubble } from './ui/transcript/GrowingBubble';
 export { TranscriptRow } from './ui/transcript/TranscriptRow';

@@ -28,18 +28,18 @@ export async function withClaim<Result>(
   { name, signal }: ClaimRequest,
   work: () => Promise<Result>
 ): Promise<Result> {
-  const { db, clock, inBackground } = platform;
+  const { db, clock } = platform;
   const claim = { key: fingerprint(name), holderId: randomUUID() };
   if (!(await tryToClaim(platform, claim))) await waitToClaim(platform, claim, signal);
 
   const stopRenewing = clock.every(RENEW_EVERY_MS, () =>
-    inBackground(extendClaim(db, claim, addMilliseconds(clock.now(), LEASE_MS)))
+    platform.inBackground(extendClaim(db, claim, addMilliseconds(clock.now(), LEASE_MS)))
   );
   try {
     return await work();
   } finally {
     stopRenewing();
-    inBackground(release(platform, claim));
+    platform.inBackground(release(platform, claim));
   }
 }
 
