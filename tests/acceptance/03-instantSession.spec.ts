@@ -9,7 +9,7 @@ test('Instant Session gives 15:00 min and 60 messages for 7 days, and one paymen
   await page.getByRole('button', { name: 'Buy Instant Session' }).click();
 
   await expect(page.getByRole('heading', { name: 'My Subscription' })).toBeVisible();
-  await expect(page.getByRole('group', { name: 'Calls left' })).toContainText('15:00 min');
+  await expect(page.getByRole('group', { name: 'Call time left' })).toContainText('15:00 min');
   await expect(page.getByRole('group', { name: 'Messages left' })).toContainText('60');
 
   const { payments } = await learner.api.billing.summary.query();

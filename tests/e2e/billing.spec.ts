@@ -120,5 +120,5 @@ test('usage is listed back to the first call, and can be read offline', async ({
   link.cut();
   await press(page, 'Back');
   await expect(page.getByRole('button', { name: 'Buy Instant Session' })).toBeDisabled();
-  await expect(page.getByRole('group', { name: 'Calls left' })).toContainText('10:47 min');
+  await expect(page.getByRole('group', { name: 'Call time left' })).toContainText('10:47 min');
 });

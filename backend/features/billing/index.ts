@@ -9,14 +9,8 @@ export const billingFeature: Feature = {
   listeners: [exportBilling, eraseBilling],
 };
 
-export { balanceOf, noCredit, type CreditUse } from './ledger/balance';
-export {
-  refundMessage,
-  RESERVATION_MS,
-  reserveMessage,
-  settleMessage,
-  type Reservation,
-} from './ledger/messages';
+export { balanceOf, noCredit } from './ledger/balance';
+export { refundMessage, reserveMessage, settleMessage } from './ledger/messages';
 export { secondsToTalk, spendSeconds } from './ledger/seconds';
 export { validityFrom } from './purchases/rules';
 export { redeemReceipt } from './purchases/service';

@@ -11,6 +11,9 @@ import { rereadStorePurchases, tillFor } from './storePurchases';
 
 const mutationKey = ['store', 'purchase'];
 
+export type Purchase = ReturnType<typeof usePurchase>;
+
+/** `onBought` runs only if the caller is still mounted. The purchase is finished either way. */
 export function usePurchase(billing: Billing, productId: ProductId, onBought?: () => void) {
   const { t } = useTranslation('billing');
   const isAnyPending = useIsMutating({ mutationKey }) > 0;

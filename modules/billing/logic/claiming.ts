@@ -17,7 +17,8 @@ type BuyingResult = 'added' | 'scheduled' | 'cancelled' | 'refused' | 'cutOff';
 // Finished only once it is granted, so that the store keeps a purchase through a crash.
 async function claim({ billing, redeem }: Till, receipt: string): Promise<void> {
   await redeem(receipt);
-  await billing.finish(receipt);
+  // The credit is there. If the store misses this, it reports the charge again, to no effect.
+  await billing.finish(receipt).catch(() => {});
 }
 
 function isFinalRefusal(error: unknown): boolean {

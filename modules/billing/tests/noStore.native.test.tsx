@@ -8,7 +8,7 @@ test.each(['/paywall', '/subscription'])(
   'with no Billing, %s sells nothing and says so',
   async (path) => {
     await phone.addLearner();
-    phone.launch({ path });
+    phone.launch({ path, ports: { billing: undefined } });
 
     expect(await screen.findByText(/Purchases are unavailable/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Buy|Restore/ })).toBeNull();

@@ -3,25 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
-import type { ProductId } from '@/domain/plans';
 import { useOfflineReason } from '@/hooks/useOfflineReason';
-import type { Billing } from '@/lib/ports/billing';
 
 import { useStorePurchases } from '../data/storePurchases';
-import { usePurchase } from '../data/usePurchase';
-
-interface BuyButtonProps {
-  billing: Billing;
-  productId: ProductId;
-  label: string;
-  onBought?: () => void;
-}
+import type { Purchase } from '../data/usePurchase';
 
 /** The button, and under it whatever kept its purchase from going through. */
-export function BuyButton({ billing, productId, label, onBought }: BuyButtonProps) {
+export function BuyButton({ purchase, label }: { purchase: Purchase; label: string }) {
   const { t } = useTranslation('billing');
   const isOffline = useOfflineReason() !== undefined;
-  const purchase = usePurchase(billing, productId, onBought);
 
   return (
     <>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { Motion } from '@/components/Motion';
 import { Text } from '@/components/Text';
+import { BELOW_HEADER } from '@/components/Toast';
 import { column, radius, shadows, space } from '@/config/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
@@ -12,8 +13,6 @@ import type { BadgeCode } from '@/schemas/progress';
 
 import { useBadgeToCelebrate } from '../data/useBadgeToCelebrate';
 import { BadgeMedal } from './BadgeMedal';
-
-const BELOW_HEADER = 64;
 
 /** Badges come in mid-conversation, so this takes no focus and touches pass through it. */
 export function BadgeCelebration() {
@@ -38,6 +37,9 @@ function Banner({ code }: { code: BadgeCode }) {
     <Motion effect="dropIn" style={styles.banner}>
       <Motion effect="popIn" delayMs={150}>
         <BadgeMedal code={code} />
+        <Motion effect="pulse" style={styles.sparkles}>
+          <Icon name="sparkles" tone="warning" />
+        </Motion>
       </Motion>
       <View style={styles.words}>
         <Text weight="semibold" tone="heading" numberOfLines={2}>
@@ -47,9 +49,6 @@ function Banner({ code }: { code: BadgeCode }) {
           {t(`badges.${code}.rule`)}
         </Text>
       </View>
-      <Motion effect="pulse">
-        <Icon name="sparkles-outline" tone="warning" size={24} />
-      </Motion>
     </Motion>
   );
 }
@@ -67,5 +66,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  sparkles: { position: 'absolute', top: -space.sm, right: -space.sm },
   words: { flex: 1 },
 }));

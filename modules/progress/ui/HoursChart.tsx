@@ -87,7 +87,7 @@ function Axis({ labels, direction }: { labels: string[]; direction: 'horizontal'
   return (
     <View aria-hidden style={styles[direction]}>
       {labels.map((label) => (
-        <Text key={label} variant="caption" tone="quiet">
+        <Text key={label} variant="caption" tone="quiet" style={styles.label}>
           {label}
         </Text>
       ))}
@@ -131,10 +131,11 @@ const styles = StyleSheet.create({
   },
   horizontal: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
+    gap: space.sm,
     paddingTop: space.xs,
   },
+  label: { flexShrink: 1 },
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   swatch: { width: 12, height: 12, borderRadius: radius.xs },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { scalable } from '@/components/typography';
 import { space } from '@/config/theme';
 
 const MIN_TILE_WIDTH = 128;
@@ -12,11 +13,11 @@ export function TileGrid({ children }: { children: ReactNode }) {
 }
 
 export function Tile({ label, children }: { label: string; children: ReactNode }) {
-  const { fontScale, width } = useWindowDimensions();
-  const minWidth = Math.min(MIN_TILE_WIDTH * fontScale, width / 2);
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = scalable(MIN_TILE_WIDTH * fontScale);
 
   return (
-    <Card role="group" aria-label={label} style={[styles.tile, { minWidth }]}>
+    <Card role="group" aria-label={label} style={[styles.tile, { flexBasis }]}>
       {children}
     </Card>
   );
@@ -26,7 +27,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
+    flexShrink: 1,
+    minWidth: '40%',
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,

@@ -13,7 +13,7 @@ import { grantForMessage } from './rules';
 export const RESERVATION_MS = 2 * MINUTE_MS;
 const REFUNDS_PER_SWEEP = 500;
 
-export interface Reservation {
+interface Reservation {
   id: string;
   use: CreditUse;
   clientId: string;

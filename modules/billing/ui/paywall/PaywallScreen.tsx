@@ -13,7 +13,7 @@ import { Ticks } from './Ticks';
 
 const BENEFITS = ['corrections', 'voice', 'hints'] as const;
 
-export function PaywallScreen() {
+export default function PaywallScreen() {
   const { t } = useTranslation('billing');
   const { billing } = usePorts();
   const router = useRouter();

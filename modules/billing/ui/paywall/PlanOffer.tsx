@@ -6,6 +6,7 @@ import { PRODUCTS, type PlanId } from '@/domain/plans';
 import { useFormat } from '@/hooks/useFormat';
 import type { Billing } from '@/lib/ports/billing';
 
+import { usePurchase } from '../../data/usePurchase';
 import { offerOf, type RunningPlan } from '../../logic/plan';
 import { BuyButton } from '../BuyButton';
 
@@ -17,9 +18,10 @@ interface PlanOfferProps {
 }
 
 /** What choosing this plan would do, said before the learner pays. */
-export function PlanOffer({ plan, running, ...buying }: PlanOfferProps) {
+export function PlanOffer({ billing, plan, running, onBought }: PlanOfferProps) {
   const { t } = useTranslation('billing');
   const format = useFormat();
+  const purchase = usePurchase(billing, plan, onBought);
   const offer = offerOf(plan, running);
   const tier = t(`tiers.${PRODUCTS[plan].source}`);
   const date = running ? format.date(running.endsAt) : '';
@@ -30,7 +32,7 @@ export function PlanOffer({ plan, running, ...buying }: PlanOfferProps) {
   }
   return (
     <>
-      <BuyButton productId={plan} label={label} {...buying} />
+      <BuyButton purchase={purchase} label={label} />
       {offer !== 'subscribe' && (
         <Text centered variant="caption" tone="quiet">
           {t(`paywall.effects.${offer}`, { date })}

@@ -13,7 +13,7 @@ import { trpc } from '@/state/server';
 
 import { useStoreProducts, useStorePurchases } from '../../data/storePurchases';
 import { runningPlan, type RunningPlan } from '../../logic/plan';
-import { BuyButton } from '../BuyButton';
+import { BuyPackButton } from '../BuyPackButton';
 import { RestoreButton } from '../RestoreButton';
 import { PlanOffer } from './PlanOffer';
 import { PriceCard } from './PriceCard';
@@ -71,7 +71,7 @@ function Offers({ billing, products, running }: OffersProps) {
     <>
       {pack && (
         <PriceCard product={pack}>
-          <BuyButton productId={pack.productId} label={t('buyInstant')} {...buying} />
+          <BuyPackButton {...buying} />
         </PriceCard>
       )}
       <Section title={t('paywall.plans')}>

@@ -13,10 +13,11 @@ import { usePorts } from '@/lib/ports';
 import type { BillingSummary, CreditGrant } from '@/schemas/billing';
 import { trpc } from '@/state/server';
 
-import { BuyButton } from '../BuyButton';
+import { BuyPackButton } from '../BuyPackButton';
 import { RestoreButton } from '../RestoreButton';
 import { StoreNotice } from '../StoreNotice';
 import { GrantCard } from './GrantCard';
+import { PackPrice } from './PackPrice';
 import { PlanHero } from './PlanHero';
 import { RecentLines } from './RecentLines';
 import { PaymentRow, UsageRow } from './rows';
@@ -44,7 +45,8 @@ function Statement({ summary }: { summary: BillingSummary }) {
       <StoreNotice />
       {billing && (
         <View style={styles.actions}>
-          <BuyButton billing={billing} productId="instant" label={t('buyInstant')} />
+          <BuyPackButton billing={billing} />
+          <PackPrice billing={billing} />
           <Button
             variant="outline"
             tone="plan"

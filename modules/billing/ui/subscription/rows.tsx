@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { space } from '@/config/theme';
 import { useFormat } from '@/hooks/useFormat';
 import type { Payment, UsageLine } from '@/schemas/billing';
 
@@ -12,19 +13,13 @@ export function UsageRow({ line }: { line: UsageLine }) {
   const { kind, lang, product, voiceSeconds, messages, at } = line;
 
   return (
-    <ListRow
-      title={t('usage.what', {
-        kind: t(`usage.kinds.${kind}`),
-        language: t(`common:languages.${lang}`),
-      })}
-      subtitle={t('usage.whence', { date: format.dateTime(at), product: t(`products.${product}`) })}
-      trailing={
-        <View style={styles.amounts}>
-          {voiceSeconds > 0 && <Amount>{t('time', { time: format.timer(voiceSeconds) })}</Amount>}
-          {messages > 0 && <Amount>{t('messages', { count: messages })}</Amount>}
-        </View>
-      }
-    />
+    <StatementRow
+      title={[t(`usage.kinds.${kind}`), t(`common:languages.${lang}`)].join(' · ')}
+      detail={[format.dateTime(at), t(`products.${product}`)].join(' · ')}
+    >
+      {voiceSeconds > 0 && <Amount>{t('time', { time: format.timer(voiceSeconds) })}</Amount>}
+      {messages > 0 && <Amount>{t('messages', { count: messages })}</Amount>}
+    </StatementRow>
   );
 }
 
@@ -33,23 +28,45 @@ export function PaymentRow({ payment }: { payment: Payment }) {
   const format = useFormat();
 
   return (
-    <ListRow
-      title={t(`products.${payment.product}`)}
-      subtitle={format.date(payment.at)}
-      trailing={<Amount>{format.money(payment.amountMinor, payment.currency)}</Amount>}
-    />
+    <StatementRow title={t(`products.${payment.product}`)} detail={format.date(payment.at)}>
+      <Amount>{format.money(payment.amountMinor, payment.currency)}</Amount>
+    </StatementRow>
+  );
+}
+
+interface StatementRowProps {
+  title: string;
+  detail: string;
+  /** The amounts, which drop below the title when both do not fit. */
+  children: ReactNode;
+}
+
+function StatementRow({ title, detail, children }: StatementRowProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.firstLine}>
+        <Text weight="medium" tone="heading" style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </View>
+      <Text variant="small" tone="quiet">
+        {detail}
+      </Text>
+    </View>
   );
 }
 
 function Amount({ children }: { children: string }) {
   return (
-    <Text variant="small" weight="semibold" tone="heading" style={styles.amount}>
+    <Text variant="small" weight="semibold" tone="heading">
       {children}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  amounts: { maxWidth: '50%' },
-  amount: { textAlign: 'right' },
+  row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  title: { flexGrow: 1, flexShrink: 1 },
 });
