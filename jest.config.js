@@ -19,8 +19,15 @@ const phone = (platform) => ({
   displayName: platform,
   testMatch: ['**/tests/**/*.native.test.ts?(x)'],
   setupFiles: ['<rootDir>/tests/native/support/setUpPhone.ts'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      // The preset's own caller, and a plugin for the `import()` of lazy screens.
+      { caller: { name: 'metro', bundler: 'jest', platform }, plugins: ['dynamic-import-node'] },
+    ],
+  },
   transformIgnorePatterns: [
-    '/node_modules/(?!@?react-native|@?expo|@shopify/|standard-navigation/)',
+    '/node_modules/(?!@?react-native|@?expo|@gorhom/|@shopify/|standard-navigation/)',
     '/node_modules/@react-native/babel-preset/',
   ],
 });

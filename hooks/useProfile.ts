@@ -1,13 +1,16 @@
-import { useState } from 'react';
-
 import type { Profile } from '@/schemas/accounts';
-import { useSession } from '@/state/session';
+import { useSession, type Session } from '@/state/sessionStore';
+
+let lastSeen: Profile | undefined;
+
+// A screen on its way out may be drawn once more after sign-out.
+function latestProfile(session: Session): Profile | undefined {
+  if (session.status === 'signedIn') lastSeen = session.profile;
+  return lastSeen;
+}
 
 export function useProfile(): Profile {
-  const current = useSession((session) => (session.status === 'signedIn' ? session.profile : null));
-  // A sheet or a screen on its way out may be drawn once more after sign-out.
-  const [atMount] = useState(current);
-  const profile = current ?? atMount;
+  const profile = useSession(latestProfile);
   if (!profile) throw new Error('useProfile is for signed-in screens');
   return profile;
 }

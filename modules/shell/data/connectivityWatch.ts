@@ -15,13 +15,12 @@ function catchUp(): void {
 }
 
 function watchSocket({ realtime }: Ports): Cancel {
-  let wasReadyBefore = false;
   return cancelAll(
     realtime.on('heartbeat', () => reportReachable(true)),
     realtime.on('ready', () => {
+      // No event told of what changed until now, so even a read on its way may be out of date.
+      void queryClient.invalidateQueries();
       reportReachable(true);
-      if (wasReadyBefore) catchUp();
-      wasReadyBefore = true;
     }),
     realtime.onStatus((status) => {
       if (status === 'down') reportReachable(false);

@@ -1,11 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
 import { runInThisContext } from 'node:vm';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, render } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import { getMockContext } from 'expo-router/testing-library';
 import { WebSocket } from 'ws';
 
 import { devPorts } from '@/dev/app/ports';
@@ -14,6 +14,15 @@ import { Providers } from '@/modules/shell';
 import { openLink } from '@/tests/e2e/support/link';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label, text) {
+  const [field] = await screen.findAllByLabelText(label);
+  fireEvent.changeText(field, text);
+}
 
 /** The presets replace the network with mocks. This puts Node's own in their place. */
 function routeNetworkTo(serverUrl) {
@@ -26,10 +35,13 @@ function routeNetworkTo(serverUrl) {
   };
 }
 
+/** What Metro's `require.context` gives the router, plus any screens of the test's own. */
 function routesWith(screensByFile) {
-  const app = getMockContext('app');
-  const load = (file) => (file in screensByFile ? { default: screensByFile[file] } : app(file));
-  return Object.assign(load, { keys: () => [...app.keys(), ...Object.keys(screensByFile)] });
+  const files = readdirSync('app', { recursive: true }).filter((file) => file.endsWith('.tsx'));
+  const keys = () => [...files.map((file) => `./${file}`), ...Object.keys(screensByFile)];
+  const load = (file) =>
+    file in screensByFile ? { default: screensByFile[file] } : require(`../../../app/${file}`);
+  return Object.assign(load, { keys });
 }
 
 /** The whole app under a phone preset, against a real server: `const phone = phoneForFile()`. */

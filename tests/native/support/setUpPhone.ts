@@ -33,6 +33,12 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-speech-recognition', () => ({ ExpoSpeechRecognitionModule: {} }));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const requireNativeModule = (name) =>
+    name === 'OngoingCall' ? {} : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

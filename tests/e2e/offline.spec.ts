@@ -1,0 +1,93 @@
+import { signInByCode } from './signInSteps';
+import { expect, expectAccessible, test } from './support';
+
+const offlineNotice = (page) => page.getByText('You’re offline. Showing');
+const balanceOf = (page, messages) =>
+  page.getByRole('button', { name: new RegExp(`^Balance.* ${messages} messages`) });
+
+async function buyPack(learner) {
+  const { body } = await learner.post('/dev/receipt', { productId: 'instant' });
+  await learner.api.billing.redeem.mutate(body);
+}
+
+test.use({ serviceWorkers: 'allow' });
+test.beforeEach(async ({ page, learner }) => {
+  await buyPack(learner);
+  await page.goto('/');
+  await expect(balanceOf(page, 60)).toBeVisible();
+});
+
+test('with the server gone the app reloads signed in, and later catches up', async ({
+  page,
+  link,
+  learner,
+}) => {
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  link.cut();
+  await expect(offlineNotice(page)).toBeVisible();
+
+  for (let reloads = 0; reloads < 2; reloads += 1) {
+    await page.reload();
+    await expect(offlineNotice(page)).toBeVisible();
+    await expect(balanceOf(page, 60)).toBeVisible();
+  }
+  await expectAccessible(page);
+
+  // A sheet's code is loaded on first use, and this one was never opened online.
+  await page.getByRole('button', { name: /^Learning language/ }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await buyPack(learner);
+  link.restore();
+  await expect(balanceOf(page, 120)).toBeVisible();
+  await expect(offlineNotice(page)).toBeHidden();
+});
+
+test('a slow link shows what is saved, and says so', async ({ page, link }) => {
+  const minutes = page.getByRole('main').getByText('15:00').first();
+  await balanceOf(page, 60).click();
+  await expect(page).toHaveURL('/subscription');
+  await expect(minutes).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  link.stall();
+  await balanceOf(page, 60).click();
+
+  await expect(page.getByText('Slow connection')).toBeVisible();
+  await expect(minutes).toBeVisible();
+  link.restore();
+  await expect(page.getByText('Showing what’s saved')).toBeHidden();
+});
+
+test('a cache that cannot be read is dropped', async ({ page, learner }) => {
+  await page.addInitScript(
+    (id) => localStorage.setItem(`saywren.account/${id}/cache`, '{"answ'),
+    learner.id
+  );
+  await page.reload();
+
+  await expect(balanceOf(page, 60)).toBeVisible();
+});
+
+test('after sign-out, the next account sees nothing of the last', async ({
+  page,
+  server,
+  learner,
+}) => {
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await page.goto('/chat');
+  await page.getByRole('textbox', { name: 'Message' }).fill('un secreto');
+  await page.goto('/settings');
+  expect(await stored()).toContain('un secreto');
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveURL('/welcome');
+  expect(await stored()).not.toContain('saywren.');
+  await expect(() => expect(learner.api.profile.get.query()).rejects.toThrow()).toPass();
+
+  await signInByCode(page, server, (await server.addLearner({ displayName: 'Ben' })).email);
+  await expect(balanceOf(page, 0)).toBeVisible();
+  await page.getByRole('button', { name: /^Chat/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeEmpty();
+});
