@@ -1,4 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { radius } from '@/config/theme';
@@ -24,22 +25,31 @@ interface MicControlProps {
   disabled?: boolean;
 }
 
-function felt(strength: ImpactFeedbackStyle, act: () => void) {
-  return () => {
-    void impactAsync(strength);
-    act();
-  };
-}
+function useHandlers(gesture: MicGesture) {
+  // The gesture can change under a thumb, and the end of a hold must not then count as a tap.
+  const beganAsHold = useRef(false);
 
-function handlersOf(gesture: MicGesture) {
-  const { Light, Medium } = ImpactFeedbackStyle;
-  if ('onTap' in gesture) return { onPress: felt(Medium, gesture.onTap) };
   return {
-    onPressIn: felt(Medium, gesture.onHold),
-    onPressOut: felt(Light, gesture.onRelease),
-    onPress() {},
+    onPressIn: () => {
+      beganAsHold.current = 'onHold' in gesture;
+      if (!('onHold' in gesture)) return;
+      void impactAsync(ImpactFeedbackStyle.Medium);
+      gesture.onHold();
+    },
+    onPressOut: () => {
+      if (!('onRelease' in gesture)) return;
+      void impactAsync(ImpactFeedbackStyle.Light);
+      gesture.onRelease();
+    },
+    onPress: () => {
+      const isTap = !beganAsHold.current;
+      beganAsHold.current = false;
+      if (!isTap || !('onTap' in gesture)) return;
+      void impactAsync(ImpactFeedbackStyle.Medium);
+      gesture.onTap();
+    },
     // Without it, a touch browser opens its own menu under a long press.
-    onLongPress() {},
+    onLongPress: 'onHold' in gesture ? () => {} : undefined,
   };
 }
 
@@ -48,6 +58,7 @@ export function MicControl(props: MicControlProps) {
   const { label, gesture, isLive, level, disabled } = props;
   const styles = useStyles();
   const { tones } = useTheme();
+  const handlers = useHandlers(gesture);
   const scale = isLive ? HALO_AT_REST + level * HALO_GROWTH : 0;
 
   return (
@@ -61,7 +72,7 @@ export function MicControl(props: MicControlProps) {
         // A thumb that drifts while its owner speaks must not end the turn.
         pressRetentionOffset={SIZE}
         style={[styles.disc, isLive ? styles.live : styles.resting]}
-        {...handlersOf(gesture)}
+        {...handlers}
       >
         <Icon
           name="mic-outline"

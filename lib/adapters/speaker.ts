@@ -12,26 +12,38 @@ import { withinTime } from '@/lib/withinTime';
 const VOICE_LIST_WAIT_MS = 3 * SECOND_MS;
 const CANTONESE = 'zh-HK';
 
+let knownLocales: Promise<string[]> | undefined;
 let stopCount = 0;
 
-async function findLocale(lang: LangCode): Promise<string | undefined> {
+async function listLocales(): Promise<string[]> {
   const listing = Speech.getAvailableVoicesAsync().catch(() => []);
   const voices = (await withinTime(systemClock, VOICE_LIST_WAIT_MS, listing)) ?? [];
-  const locales = voices
-    .map(({ language }) => language.replace('_', '-'))
-    .filter((locale) => locale.split('-')[0] === lang && locale !== CANTONESE);
+  return voices.map(({ language }) => language.replace('_', '-'));
+}
+
+async function findLocale(lang: LangCode): Promise<string | undefined> {
+  knownLocales ??= listLocales();
+  const fits = (locale: string) => locale.split('-')[0] === lang && locale !== CANTONESE;
+  const locales = (await knownLocales).filter(fits);
   return locales.find((locale) => locale === SPEECH_LOCALES[lang]) ?? locales[0];
 }
 
 export const speaker: Speaker = {
-  hasVoice: async (lang) => (await findLocale(lang)) !== undefined,
+  async hasVoice(lang) {
+    knownLocales = listLocales();
+    return (await findLocale(lang)) !== undefined;
+  },
 
   async say(text, { lang, rate }) {
     const stopCountAtStart = stopCount;
     const wasStopped = () => stopCount !== stopCountAtStart;
     // With no voice for the language, a device would read the text in that of its interface.
     const locale = await findLocale(lang);
-    if (!locale) return false;
+    if (!locale) {
+      // The learner may now go and add one.
+      knownLocales = undefined;
+      return false;
+    }
     if (wasStopped()) return true;
 
     return new Promise((resolve) => {

@@ -1,1 +1,3 @@
-export { VoicePracticeScreen } from './ui/VoicePracticeScreen';
+import { lazy } from 'react';
+
+export const VoicePracticeScreen = lazy(() => import('./ui/VoicePracticeScreen'));

@@ -15,8 +15,7 @@ export function createCall(ports: CallPorts, setUp: CallSetUp, firstMode: MicMod
 
   function pause(cause: 'learner' | 'hints' | 'away'): void {
     if (!isUnderWay(store.getState().phase)) return;
-    // Only an answer that the learner did not choose to break off is said again.
-    if (cause !== 'away') conversation()?.cutWrenShort();
+    if (cause !== 'away') conversation()?.dismissAnswer();
     halt({ status: 'paused', cause });
   }
 

@@ -1,7 +1,7 @@
 import type { ClipPlayer } from '@/lib/audio/clipPlayer';
 import type { Course } from '@/schemas/accounts';
 
-import { withUnsavedAsOne, type Exchange } from './exchanges';
+import { changeLast, withUnsavedAsOne, type Exchange } from './exchanges';
 import { createLearnerSide } from './learnerSide';
 import type { CallPorts, CallStore, Halt } from './state';
 import { createWrenSide } from './wrenSide';
@@ -71,7 +71,13 @@ export function createConversation(ports: CallPorts, options: ConversationOption
   return {
     listen,
     goOn,
-    cutWrenShort: () => wren.cutShort(),
+
+    /** The learner breaks Wren off for good: she will not repeat herself, nor the turn go on. */
+    dismissAnswer(): void {
+      wren.cutShort();
+      if (!lastAt('cutShort')) return;
+      store.setState(({ exchanges }) => ({ exchanges: changeLast(exchanges, { stage: 'over' }) }));
+    },
 
     begin(opener: string): void {
       const { hasGreeted, exchanges } = store.getState();

@@ -1,4 +1,5 @@
 import type { Cancel } from '@/domain/clock';
+import { SECOND_MS } from '@/domain/durations';
 import type { LangCode } from '@/domain/languages';
 import { openClipPlayer } from '@/lib/audio/clipPlayer';
 import { cancelAll } from '@/lib/cancelAll';
@@ -15,7 +16,7 @@ import { followServer } from './serverLink';
 import { isUnderWay, type CallPorts, type CallSession, type CallStore, type Halt } from './state';
 
 /** The server ends a call once its last turn is saved. Past this, it does so unwatched. */
-const HANG_UP_WAIT_MS = 5000;
+const HANG_UP_WAIT_MS = 5 * SECOND_MS;
 
 export interface CallSetUp {
   course: Course;
@@ -119,7 +120,8 @@ export function createLifecycle(ports: CallPorts, store: CallStore, setUp: CallS
       () => end('hungUp'),
       hangUp,
       followServer(realtime, store, { onAccepted, onHalt: halt, onEnded: end }),
-      realtime.onStatus(followLink)
+      realtime.onStatus(followLink),
+      realtime.quickenHeartbeat()
     );
   }
 

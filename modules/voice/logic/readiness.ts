@@ -17,10 +17,11 @@ export async function checkReadiness(
   const obstacle = await findListeningProblem(ports);
   if (obstacle) return { status: 'blocked', obstacle };
 
+  // Asked in any case, so that the device is ready to take over from a server that fails.
+  const deviceHasVoice = ports.speaker.hasVoice(lang);
   const isVoicedByServer = (await findVoicedLangs()).includes(lang);
   if (isVoicedByServer || store.getState().voice === 'captions') return { status: 'ready' };
 
   store.setState({ voice: 'device' });
-  const hasVoice = await ports.speaker.hasVoice(lang);
-  return hasVoice ? { status: 'ready' } : { status: 'blocked', obstacle: 'noVoice' };
+  return (await deviceHasVoice) ? { status: 'ready' } : { status: 'blocked', obstacle: 'noVoice' };
 }

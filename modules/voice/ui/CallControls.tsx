@@ -1,19 +1,18 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { SegmentedSwitch } from '@/components/SegmentedSwitch';
 import { Text } from '@/components/Text';
-import { space, type Tone } from '@/config/theme';
+import { space } from '@/config/theme';
 import { useOfflineReason } from '@/hooks/useOfflineReason';
 
 import { chosenMicMode } from '../data/useCall';
 import type { Call } from '../logic/call';
 import { MIC_MODES } from '../logic/state';
 import { CallMic } from './CallMic';
-import { CallNotice } from './CallNotice';
 
 export function CallControls({ call }: { call: Call }) {
   const { t } = useTranslation('voice');
@@ -28,7 +27,6 @@ export function CallControls({ call }: { call: Call }) {
 
   return (
     <View style={styles.controls}>
-      <CallNotice call={call} />
       <Text centered variant="small" weight="medium" tone="quiet">
         {whyNotNow ?? t(`status.${shownStatus}`)}
       </Text>
@@ -44,6 +42,7 @@ export function CallControls({ call }: { call: Call }) {
         <SideButton
           icon="call-outline"
           tone="danger"
+          style={styles.receiverDown}
           label={t('hangUp')}
           disabled={!isInCall}
           onPress={call.hangUp}
@@ -59,15 +58,7 @@ export function CallControls({ call }: { call: Call }) {
   );
 }
 
-interface SideButtonProps {
-  icon: IconName;
-  tone: Tone;
-  label: string;
-  disabled: boolean;
-  onPress: () => void;
-}
-
-function SideButton(props: SideButtonProps) {
+function SideButton(props: ComponentProps<typeof IconButton>) {
   return (
     <View style={styles.side}>
       <IconButton variant="tinted" size={56} {...props} />
@@ -79,7 +70,8 @@ function SideButton(props: SideButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.md },
+  controls: { gap: space.lg },
   buttons: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  receiverDown: { transform: [{ rotate: '135deg' }] },
   side: { flex: 1, alignItems: 'center', gap: space.xs },
 });

@@ -1,18 +1,31 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
+import { space } from '@/config/theme';
 
 import type { Call } from '../logic/call';
 import type { Obstacle } from '../logic/state';
 import { Remedy } from './Remedy';
 import { useObstacleText } from './useObstacleText';
 
-/** The one thing that the learner most needs to know in mid-call, if there is any. */
+/** It scrolls, so that with large text it cannot push the controls off the screen. */
 export function CallNotice({ call }: { call: Call }) {
+  const notice = useNotice(call);
+  if (!notice) return null;
+  return (
+    <ScrollView tabIndex={0} style={styles.frame} contentContainerStyle={styles.content}>
+      {notice}
+    </ScrollView>
+  );
+}
+
+/** The one thing that the learner most needs to know in mid-call, if there is any. */
+function useNotice(call: Call) {
   const { t } = useTranslation(['voice', 'common']);
   const phase = useStore(call.store, (state) => state.phase);
   const isLowOnCredit = useStore(call.store, (state) => state.credit?.isLow);
@@ -49,3 +62,8 @@ function ObstacleNotice({ call, obstacle }: { call: Call; obstacle: Obstacle }) 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 0 },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+});

@@ -13,6 +13,7 @@ import { useCall } from '../data/useCall';
 import { isUnderWay } from '../logic/state';
 import { BeforeCall } from './BeforeCall';
 import { CallControls } from './CallControls';
+import { CallNotice } from './CallNotice';
 import { CallOutcome } from './CallOutcome';
 import { Captions } from './Captions';
 import { HintSheet } from './HintSheet';
@@ -20,7 +21,7 @@ import { TimeLeft } from './TimeLeft';
 import { useCallExits } from './useCallExits';
 
 /** `/voice?situation=at+the+doctor` sets the scene for the call. */
-export function VoicePracticeScreen() {
+export default function VoicePracticeScreen() {
   const { learning, activeLang } = useProfile();
   // A change of language on another device must not reach into a call.
   const [course] = useState(learning.find(({ lang }) => lang === activeLang));
@@ -53,6 +54,7 @@ function CallView({ course, onRedial }: { course: Course; onRedial: () => void }
       footer={outcome || controls}
     >
       {session ? <Captions call={call} opener={session.opener} /> : <BeforeCall call={call} />}
+      {session && phase.status !== 'ended' && <CallNotice call={call} />}
       {session && <HintSheet call={call} sessionId={session.id} />}
       {isUnderWay(phase) && <KeepScreenOn />}
     </Screen>

@@ -67,10 +67,13 @@ export function prepareAnswer(platform: Platform, question: Question): Answer {
     return { status: 'failed', refusal: toRefusal(error, platform.logger).body };
   }
 
+  const outcome = answer().catch(fail);
+  platform.inBackground(outcome);
+
   return {
     ...words,
     speech,
-    outcome: answer().catch(fail),
+    outcome,
     confirm,
     abandon() {
       speech.stop();

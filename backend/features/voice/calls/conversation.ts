@@ -9,7 +9,7 @@ import { prepareAnswer, type Answer } from './answer';
 
 /** The turns of one call on one socket. All that outlives the socket is in PostgreSQL. */
 export interface Conversation {
-  sessionId: string;
+  session: Session;
   draft(words: SpokenWords): Promise<void>;
   answer(words: SpokenWords, clientId: string): Promise<void>;
   /** A turn that was taken is still finished and saved. */
@@ -59,7 +59,7 @@ export function createConversation(
   }
 
   return {
-    sessionId: session.id,
+    session,
     dropDraft,
     settled: async () => latest?.outcome,
 

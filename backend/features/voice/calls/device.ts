@@ -25,7 +25,7 @@ export async function attachDevice(platform: Platform, connection: Connection) {
   }
 
   function tell(event: VoiceServerEvent): void {
-    if (event.type === 'voice.ended' && event.sessionId === call?.sessionId) {
+    if (event.type === 'voice.ended' && event.sessionId === call?.session.id) {
       fallSilent();
       call = undefined;
     }
@@ -33,7 +33,7 @@ export async function attachDevice(platform: Platform, connection: Connection) {
   }
 
   function enter(session: Session): void {
-    if (call?.sessionId === session.id) return;
+    if (call?.session.id === session.id) return;
     fallSilent();
     call = createConversation(platform, { connection, session, outlet });
   }
@@ -47,9 +47,10 @@ export async function attachDevice(platform: Platform, connection: Connection) {
     await advance('paused');
   }
 
-  async function closeOnceSaved({ sessionId, settled }: Conversation): Promise<void> {
+  async function closeOnceSaved({ session, settled }: Conversation): Promise<void> {
     await settled();
-    await closeMeter(platform, { learnerId, sessionId, connectionId: connection.id }, 'hungUp');
+    const key = { learnerId, sessionId: session.id, connectionId: connection.id };
+    await closeMeter(platform, key, 'hungUp');
   }
 
   const unsubscribe = await meterTopic.subscribe(platform, connection.id, tell);
@@ -61,7 +62,7 @@ export async function attachDevice(platform: Platform, connection: Connection) {
 
     async start(sessionId: string): Promise<void> {
       const session = await requireOpenSession(platform, learnerId, sessionId);
-      if (session.kind !== 'voice') throw new Refusal('BAD_REQUEST', 'voice:refusals.notACall');
+      if (session.kind === 'chat') throw new Refusal('BAD_REQUEST', 'voice:refusals.notACall');
       await openMeter(platform, connection, session);
       enter(session);
     },
@@ -73,7 +74,8 @@ export async function attachDevice(platform: Platform, connection: Connection) {
     },
 
     requireCall(): Conversation {
-      if (!call) throw noCall();
+      // A lesson runs the meter while its microphone is open, and takes its turns by itself.
+      if (call?.session.kind !== 'voice') throw noCall();
       return call;
     },
 
