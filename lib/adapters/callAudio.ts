@@ -1,12 +1,7 @@
-import type {
-  AudioSession,
-  AudioSessionOptions,
-  CallAudio,
-  MicrophoneAccess,
-} from '@/lib/ports/callAudio';
+import { createScope, openScopedSession } from '@/lib/audio/scope';
+import type { CallAudio, MicrophoneAccess } from '@/lib/ports/callAudio';
 
 import { isMicrophoneAllowed, tryMicrophone } from './phoneAudio/microphone';
-import { createScope } from './phoneAudio/scope';
 import { startSession } from './phoneAudio/session';
 import { holdSystemSession } from './phoneAudio/systemSession';
 
@@ -32,37 +27,16 @@ async function requestMicrophone(): Promise<MicrophoneAccess> {
   }
 }
 
-async function open(options: AudioSessionOptions): Promise<AudioSession> {
-  const scope = createScope();
-  let isOpen = true;
-
-  function whileOpen<Args extends unknown[]>(act: (...args: Args) => void) {
-    return (...args: Args) => {
-      if (isOpen) act(...args);
-    };
-  }
-
-  const session = await startSession(scope.defer, {
-    ...options,
-    onCaptured: options.onCaptured && whileOpen(options.onCaptured),
-    onInterruption: whileOpen(options.onInterruption),
-  }).catch(async (error: unknown) => {
-    await scope.end();
-    throw error;
-  });
-
-  return {
-    microphone: session.microphone,
-    play: whileOpen((samples, onPlayed) => session.play(samples, whileOpen(onPlayed))),
-    stopPlayback: whileOpen(session.stopPlayback),
-    close() {
-      isOpen = false;
-      return inTurn(scope.end);
-    },
-  };
-}
-
 export const callAudio: CallAudio = {
   requestMicrophone: () => inTurn(requestMicrophone),
-  open: (options) => inTurn(() => open(options)),
+  async open(options) {
+    const session = await inTurn(() => openScopedSession(options, startSession));
+    return {
+      ...session,
+      close() {
+        const closing = session.close();
+        return inTurn(() => closing);
+      },
+    };
+  },
 };

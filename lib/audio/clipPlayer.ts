@@ -23,6 +23,7 @@ export async function openClipPlayer(
   const session = await callAudio.open({ sampleRateHz: CLIP_SAMPLE_RATE_HZ, onInterruption });
   const waiting = new Set<(outcome: ClipOutcome) => void>();
   let readSamples = createPcm16Reader();
+  let lastOutcome = Promise.resolve<ClipOutcome>('played');
   let isClosed = false;
 
   function stop(): void {
@@ -31,20 +32,23 @@ export async function openClipPlayer(
     readSamples = createPcm16Reader();
     waiting.forEach((settle) => settle('stopped'));
     waiting.clear();
+    lastOutcome = Promise.resolve('played');
   }
 
   return {
     enqueue(pcm16) {
       if (isClosed) return Promise.resolve('stopped');
       const samples = readSamples(pcm16);
-      return new Promise((settle) => {
+      // Devices refuse an empty buffer.
+      if (samples.length === 0) return lastOutcome;
+      lastOutcome = new Promise((settle) => {
         waiting.add(settle);
-        // An empty clip still settles in its turn, and devices refuse an empty buffer.
-        session.play(samples.length > 0 ? samples : new Float32Array(1), () => {
+        session.play(samples, () => {
           waiting.delete(settle);
           settle('played');
         });
       });
+      return lastOutcome;
     },
     stop,
     async close() {

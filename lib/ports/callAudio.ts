@@ -25,11 +25,11 @@ export interface AudioSession {
   /** Playback works whatever this says. */
   readonly microphone: MicrophoneAccess | 'unused';
   /** Queues sound right behind what is queued already. `ranDry`: nothing was left to follow it. */
-  play(samples: Samples, onPlayed: (ranDry: boolean) => void): void;
+  play: (samples: Samples, onPlayed: (ranDry: boolean) => void) => void;
   /** Falls silent at once. What was queued never reports `onPlayed`. */
-  stopPlayback(): void;
+  stopPlayback: () => void;
   /** Turns the microphone off and gives the sound back to other apps. No callback comes after it. */
-  close(): Promise<void>;
+  close: () => Promise<void>;
 }
 
 export interface CallAudio {

@@ -2,9 +2,8 @@
 import { requireNativeModule } from 'expo';
 import { AppRegistry, Platform } from 'react-native';
 
+import type { Defer } from '@/lib/audio/scope';
 import type { OngoingCallNotice } from '@/lib/ports/callAudio';
-
-import type { Defer } from './scope';
 
 /** Named in OngoingCallService.kt too. */
 const TASK_NAME = 'OngoingCall';

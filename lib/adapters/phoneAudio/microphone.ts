@@ -1,10 +1,9 @@
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 
 import { SECOND_MS } from '@/domain/durations';
+import type { Defer } from '@/lib/audio/scope';
 import type { Samples } from '@/lib/ports/callAudio';
 import { AUDIO_FRAME_MS } from '@/schemas/audioFrame';
-
-import type { Defer } from './scope';
 
 interface CaptureOptions {
   sampleRateHz: number;

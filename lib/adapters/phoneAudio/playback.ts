@@ -1,8 +1,7 @@
 import { AudioContext } from 'react-native-audio-api';
 
+import type { Defer } from '@/lib/audio/scope';
 import type { AudioSession } from '@/lib/ports/callAudio';
-
-import type { Defer } from './scope';
 
 export interface Playback extends Pick<AudioSession, 'play' | 'stopPlayback'> {
   suspend(): Promise<void>;

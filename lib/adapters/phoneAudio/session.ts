@@ -1,5 +1,6 @@
 import { AudioManager } from 'react-native-audio-api';
 
+import type { Defer, StartedSession } from '@/lib/audio/scope';
 import type { AudioSession, AudioSessionOptions } from '@/lib/ports/callAudio';
 
 import {
@@ -9,7 +10,6 @@ import {
 } from './androidCall';
 import { isMicrophoneAllowed, startCapture } from './microphone';
 import { startPlayback, type Playback } from './playback';
-import type { Defer } from './scope';
 import { holdSystemSession } from './systemSession';
 
 async function openMicrophone(
@@ -44,7 +44,7 @@ function followInterruptions(defer: Defer, playback: Playback, options: AudioSes
 export async function startSession(
   defer: Defer,
   options: AudioSessionOptions
-): Promise<Omit<AudioSession, 'close'>> {
+): Promise<StartedSession> {
   await holdSystemSession(defer);
 
   // Before playback, which joins Android's echo-cancelled path only if the recorder is running.

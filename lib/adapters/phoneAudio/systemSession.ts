@@ -1,7 +1,8 @@
 import { AudioManager } from 'react-native-audio-api';
 
+import type { Defer } from '@/lib/audio/scope';
+
 import { refuseDuringPhoneCall } from './androidCall';
-import type { Defer } from './scope';
 
 let holderCount = 0;
 

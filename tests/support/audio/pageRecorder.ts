@@ -5,6 +5,8 @@ export interface Tape {
 }
 
 interface Recorder {
+  /** The last context that played. */
+  context?: AudioContext;
   record(name: string, track: MediaStreamTrack): void;
   /** All that has been recorded since the last call. */
   take(): Record<string, Tape>;
@@ -16,17 +18,13 @@ declare global {
   }
 }
 
-// Only Chromium has it on the main thread, so TypeScript does not know it.
-declare const MediaStreamTrackProcessor: new (options: {
-  track: MediaStreamTrack;
-  maxBufferSize: number;
-}) => { readable: ReadableStream<AudioData> };
-
 /**
  * Runs in a page, so it may use nothing from outside itself. Whatever the page sends to its
  * loudspeaker through Web Audio is recorded as `played`.
  */
 export function installRecorder(): void {
+  const TrackProcessor = window.MediaStreamTrackProcessor;
+  if (!TrackProcessor) throw new Error('Only Chromium can record a track');
   let tapes: Record<string, Tape> = {};
 
   function keep(name: string, sound: AudioData): void {
@@ -40,7 +38,7 @@ export function installRecorder(): void {
 
   window.recorder = {
     record(name, track) {
-      const { readable } = new MediaStreamTrackProcessor({ track, maxBufferSize: 1000 });
+      const { readable } = new TrackProcessor({ track, maxBufferSize: 1000 });
       void readable.pipeTo(new WritableStream({ write: (sound) => keep(name, sound) }));
     },
     take() {
@@ -54,6 +52,7 @@ export function installRecorder(): void {
   AudioNode.prototype.connect = new Proxy(AudioNode.prototype.connect, {
     apply(connect, node: AudioNode, args: unknown[]): unknown {
       if (args[0] === node.context.destination && node.context instanceof AudioContext) {
+        window.recorder.context = node.context;
         const tap = node.context.createMediaStreamDestination();
         node.connect(tap);
         tap.stream.getTracks().forEach((track) => window.recorder.record('played', track));
