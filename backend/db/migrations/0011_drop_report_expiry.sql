@@ -1,0 +1,2 @@
+DROP INDEX "reports_forget_at_index";--> statement-breakpoint
+ALTER TABLE "reports" DROP COLUMN "forget_at";
