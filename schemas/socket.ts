@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { BillingServerEvent } from './billing';
+import { friendClientEvents, type FriendServerEvent } from './friends';
 import { matchClientEvents, type MatchServerEvent } from './matching';
 import type { ProgressServerEvent } from './progress';
 import type { RefusalBody } from './refusal';
@@ -26,6 +27,7 @@ export const clientEventSchema = z.discriminatedUnion('type', [
   ...matchClientEvents,
   ...roomClientEvents,
   ...voiceClientEvents,
+  ...friendClientEvents,
 ]);
 
 /** An event as the app writes it. */
@@ -43,6 +45,7 @@ export type ServerEvent =
   | BillingServerEvent
   | ProgressServerEvent
   | VoiceServerEvent
-  | TutorServerEvent;
+  | TutorServerEvent
+  | FriendServerEvent;
 
 export type EventOf<Event, Type> = Extract<Event, { type: Type }>;

@@ -1,6 +1,7 @@
 import type { Feature } from '../platform';
 import { accountsFeature } from './accounts';
 import { billingFeature } from './billing';
+import { friendsFeature } from './friends';
 import { matchingFeature } from './matching';
 import { progressFeature } from './progress';
 import { roomsFeature } from './rooms';
@@ -17,4 +18,5 @@ export const features: Feature[] = [
   safetyFeature,
   roomsFeature,
   matchingFeature,
+  friendsFeature,
 ];

@@ -1,5 +1,6 @@
 import { accountRouter, profileRouter } from '../features/accounts';
 import { billingRouter } from '../features/billing';
+import { dmRouter, friendsRouter, invitationsRouter } from '../features/friends';
 import { historyRouter } from '../features/history';
 import { homeRouter } from '../features/home';
 import { matchingRouter } from '../features/matching';
@@ -13,8 +14,11 @@ import { router } from '.';
 export const api = router({
   account: accountRouter,
   billing: billingRouter,
+  dm: dmRouter,
+  friends: friendsRouter,
   history: historyRouter,
   home: homeRouter,
+  invitations: invitationsRouter,
   matching: matchingRouter,
   profile: profileRouter,
   progress: progressRouter,

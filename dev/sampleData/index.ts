@@ -1,5 +1,6 @@
 import type { Platform } from '@/backend/platform';
 
+import { addSampleFriendship } from './friends';
 import { createSampleLearners } from './learners';
 import { addSamplePractice } from './practice';
 import { addSamplePurchases } from './purchases';
@@ -10,5 +11,6 @@ export async function addSampleData(platform: Platform): Promise<void> {
 
   await addSamplePurchases(platform, learners);
   await addSampleSessions(platform, learners);
+  await addSampleFriendship(platform, learners);
   await addSamplePractice(platform, learners);
 }
