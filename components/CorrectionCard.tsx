@@ -93,7 +93,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.sm,
   },
   sentence: { flex: 1 },
-  original: { backgroundColor: colors.mistakeMark, textDecorationLine: 'line-through' },
+  // Not struck through: a line across a single kana or a vowel sign makes it unreadable.
+  original: { backgroundColor: colors.mistakeMark },
   corrected: { backgroundColor: colors.fixMark, textDecorationLine: 'underline' },
   reason: { padding: space.xs },
 }));
