@@ -34,7 +34,9 @@ const zones = [
   ...featureZones('modules', ['index.ts']),
   ...featureZones('backend/features', ['index.ts', 'tables.ts']),
   { target: APP, from: 'backend', except: ['trpc/api.ts'] },
-  { target: 'backend', from: APP },
+  { target: 'backend', from: APP.filter((folder) => folder !== 'config') },
+  // The console wears the app's colours.
+  { target: 'backend', from: 'config', except: ['theme'] },
   { target: SHARED, from: [...APP, 'backend'] },
   {
     target: [...APP, ...SHARED, 'backend', 'index.tsx', 'Root.tsx'],

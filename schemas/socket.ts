@@ -6,6 +6,7 @@ import { matchClientEvents, type MatchServerEvent } from './matching';
 import type { ProgressServerEvent } from './progress';
 import type { RefusalBody } from './refusal';
 import { roomClientEvents, type RoomServerEvent } from './rooms';
+import type { SafetyServerEvent } from './safety';
 import type { TutorServerEvent } from './tutor';
 import { voiceClientEvents, type VoiceServerEvent } from './voice';
 
@@ -46,6 +47,7 @@ export type ServerEvent =
   | ProgressServerEvent
   | VoiceServerEvent
   | TutorServerEvent
-  | FriendServerEvent;
+  | FriendServerEvent
+  | SafetyServerEvent;
 
 export type EventOf<Event, Type> = Extract<Event, { type: Type }>;
