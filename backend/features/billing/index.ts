@@ -13,5 +13,5 @@ export { balanceOf, noCredit } from './ledger/balance';
 export { refundMessage, reserveMessage, settleMessage } from './ledger/messages';
 export { secondsToTalk, spendSeconds } from './ledger/seconds';
 export { validityFrom } from './purchases/rules';
-export { redeemReceipt } from './purchases/service';
+export { grantPack, redeemReceipt } from './purchases/service';
 export { billingRouter } from './router';

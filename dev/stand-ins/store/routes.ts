@@ -18,7 +18,7 @@ export function createStoreRoutes(): Hono<HttpEnv> {
   const routes = new Hono<HttpEnv>();
   const accounts = new Map<string, StoreAccount>();
 
-  async function accountOf(c: Context<HttpEnv>): Promise<StoreAccount> {
+  async function accountOf(c: Context<HttpEnv, string>): Promise<StoreAccount> {
     const platform = c.get('platform');
     const login = await loginOfRequest(platform, c.req);
     const { id, timezone } = requireSignedIn(login?.profile);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Refusal, spendAllowance, type Platform, type RateLimit } from '@/backend/platform';
 import type { StoreTransaction, Validity } from '@/backend/ports/receipts';
 import { MINUTE_MS } from '@/domain/durations';
@@ -57,4 +59,14 @@ export async function redeemReceipt(
       throw new Refusal('CONFLICT', 'billing:refusals.receiptUsed');
     }
   });
+}
+
+/** An Instant Session with no payment behind it. The caller puts the gift on the record. */
+export function grantPack(platform: Platform, learner: Profile): Promise<void> {
+  const gift = { userId: learner.id, purchaseRef: `staff:${randomUUID()}` };
+  const validity = validityFrom(platform.clock.now(), 'instant', learner.timezone);
+
+  return withLedger(platform, learner.id, (tx) =>
+    addGrant(tx, { ...gift, ...validity, product: 'instant' })
+  );
 }

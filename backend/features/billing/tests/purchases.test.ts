@@ -5,7 +5,7 @@ import { buy, receiptFor, someUse, spendMessages } from '@/tests/support/credits
 import { serverForFile } from '@/tests/support/serverForFile';
 
 import { validityFrom } from '../purchases/rules';
-import { redeemReceipt } from '../purchases/service';
+import { grantPack, redeemReceipt } from '../purchases/service';
 import { summariseBilling } from '../summary';
 
 const server = serverForFile();
@@ -159,6 +159,17 @@ describe('plans', () => {
 
     const { entitlement } = await learner.api.billing.summary.query();
     expect(entitlement.renewsAt).toBe(inDays(10).toISOString());
+  });
+});
+
+test('a pack from staff is a grant with no payment', async () => {
+  const learner = await server.addLearner();
+  await grantPack(server.platform, learner.profile);
+
+  expect(await learner.api.billing.summary.query()).toMatchObject({
+    messages: 60,
+    grants: [{ expiresAt: inDays(7).toISOString() }],
+    payments: [],
   });
 });
 
