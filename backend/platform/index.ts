@@ -1,7 +1,7 @@
 export type { Feature } from './feature';
 export { defineHook } from './hooks';
 export type { Platform } from './platform';
-export { spendAllowance, type RateLimit } from './rateLimit';
+export { refundAllowance, spendAllowance, type RateLimit } from './rateLimit';
 export { notFound, Refusal, toRefusal } from './refusal';
 export { fingerprint, newToken } from './secrets';
 export { texts } from './texts';

@@ -1,5 +1,5 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 
 import { MINUTE_MS } from '@/domain/durations';
 
@@ -16,6 +16,10 @@ export interface RateLimit {
   perMs: number;
 }
 
+function keyOf(limit: RateLimit, subject: string): string {
+  return `${limit.name}:${fingerprint(subject)}`;
+}
+
 /** Counts one use by `subject`, across all servers, and refuses once the window is full. */
 export async function spendAllowance(
   { db, clock }: Platform,
@@ -23,7 +27,7 @@ export async function spendAllowance(
   subject: string
 ): Promise<void> {
   const now = clock.now();
-  const key = `${limit.name}:${fingerprint(subject)}`;
+  const key = keyOf(limit, subject);
   const hasEnded = lte(rateWindows.endsAt, now);
 
   const { uses, endsAt } = await db
@@ -40,6 +44,20 @@ export async function spendAllowance(
     .then(onlyRow);
 
   if (uses > limit.max) throw tooFrequent(endsAt.getTime() - now.getTime());
+}
+
+/** Takes back a use that came to nothing. */
+export async function refundAllowance(
+  { db }: Platform,
+  limit: RateLimit,
+  subject: string
+): Promise<void> {
+  // Refused tries are counted too, so the count may stand above the limit.
+  const granted = sql`least(${rateWindows.uses}, ${limit.max})`;
+  await db
+    .update(rateWindows)
+    .set({ uses: sql`greatest(${granted} - 1, 0)` })
+    .where(eq(rateWindows.key, keyOf(limit, subject)));
 }
 
 export const forgetEndedWindows: Sweep = {
