@@ -15,7 +15,7 @@ function describe({ port, platform, tutor }: DevServer): string {
   );
 
   return [
-    `Server: http://localhost:${port}`,
+    `Server: http://localhost:${port} (moderators sign in at /console)`,
     `Tutor:  ${TUTOR_URL === tutor.url ? standInNote : TUTOR_MODEL}`,
     'Test logins (sign-in codes are printed here):',
     ...logins,

@@ -4,6 +4,7 @@ import { addSampleFriendship } from './friends';
 import { createSampleLearners } from './learners';
 import { addSamplePractice } from './practice';
 import { addSamplePurchases } from './purchases';
+import { addSampleReports } from './reports';
 import { addSampleSessions } from './tutor';
 
 export async function addSampleData(platform: Platform): Promise<void> {
@@ -13,4 +14,5 @@ export async function addSampleData(platform: Platform): Promise<void> {
   await addSampleSessions(platform, learners);
   await addSampleFriendship(platform, learners);
   await addSamplePractice(platform, learners);
+  await addSampleReports(platform);
 }

@@ -28,7 +28,7 @@ const ENGLISH_LEARNER: SampleForm = {
   interests: ['films', 'food', 'nature'],
 };
 
-async function createLearner(
+export async function createLearner(
   platform: Platform,
   email: string,
   form: SampleForm
