@@ -25,6 +25,7 @@ export const LEAVING_REASONS = [
   'elsewhere',
   'partnerLeft',
   'noShow',
+  'closed',
 ] as const;
 export type LeavingReason = (typeof LEAVING_REASONS)[number];
 

@@ -38,3 +38,15 @@ export interface RecentPerson {
   /** By the learner who asks. A block the other way is never told. */
   isBlocked: boolean;
 }
+
+export const SUSPENSION_REASON_MAX = 500;
+
+export const suspensionSchema = z.object({
+  reason: typedText({
+    min: 1,
+    max: SUSPENSION_REASON_MAX,
+    reason: 'safety:refusals.suspensionReason',
+  }),
+});
+
+export type SafetyServerEvent = { type: 'report.reviewed' };

@@ -1,3 +1,7 @@
 import { lazy } from 'react';
 
-export const MatchScreen = lazy(() => import('./ui/MatchScreen'));
+import { afterCommunityRules } from '@/modules/safety';
+
+export { ModeSwitch } from './ui/ModeSwitch';
+
+export const MatchScreen = afterCommunityRules(lazy(() => import('./ui/MatchScreen')));

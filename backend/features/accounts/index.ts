@@ -11,9 +11,28 @@ export const accountsFeature: Feature = {
   jobs: [eraseAccount],
 };
 
-export { accessEnded, erasingAccount, exportingAccount } from './hooks';
+export { removeAvatar } from './avatars/service';
+export { CODE_LIFETIME_MINUTES, issueCode, redeemCode } from './codes/service';
+export {
+  accessEnded,
+  admittingNewcomer,
+  deletingAccount,
+  erasingAccount,
+  exportingAccount,
+  personChanged,
+} from './hooks';
+export { deleteAccount } from './leaving';
 export { findLogin, loginOfRequest, openLogin } from './logins/service';
 export { asPerson, courseIn } from './profiles/rules';
 export { changeProfile, requireCourse, saveProfile } from './profiles/service';
-export { findProfile, findProfiles, personColumns } from './profiles/store';
+export {
+  findProfile,
+  findProfileByEmail,
+  findProfiles,
+  findProfilesNamed,
+  lockProfile,
+  lockUndeletedProfile,
+  personColumns,
+} from './profiles/store';
 export { accountRouter, profileRouter } from './router';
+export { setStanding, type Standing } from './standing';

@@ -7,7 +7,7 @@ import type { Profile } from '@/schemas/accounts';
 import { idSchema } from '@/schemas/common';
 
 import { deleteAvatarOf } from './avatars/store';
-import { accessEnded, erasingAccount, exportingAccount } from './hooks';
+import { accessEnded, deletingAccount, erasingAccount, exportingAccount } from './hooks';
 import { closeAllLogins } from './logins/service';
 import { lockUndeletedProfile, updateProfile, type ProfileChanges } from './profiles/store';
 
@@ -42,8 +42,10 @@ export const eraseAccount = defineJob({
 /** Ends access and blanks the profile now. A job erases the rest, which can be large. */
 export function deleteAccount(platform: Platform, learnerId: string): Promise<void> {
   return inTransaction(platform, async (tx) => {
-    if (!(await lockUndeletedProfile(tx.db, learnerId))) return;
+    const profile = await lockUndeletedProfile(tx.db, learnerId);
+    if (!profile) return;
 
+    await deletingAccount.call(tx, profile);
     await updateProfile(tx.db, learnerId, BLANK_PROFILE);
     await deleteAvatarOf(tx.db, learnerId);
     await closeAllLogins(tx, learnerId);

@@ -39,7 +39,7 @@ accountRoutes.post('/auth/email/start', async (c) => {
 
 accountRoutes.post('/auth/email/verify', async (c) => {
   const request = await readBody(c, verifyCodeSchema);
-  await redeemCode(c.get('platform'), request);
+  await redeemCode(c.get('platform'), 'app', request);
   return c.json(await openLogin(c.get('platform'), request.email));
 });
 

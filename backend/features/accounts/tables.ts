@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -16,6 +16,11 @@ import type { LangCode } from '@/domain/languages';
 import type { Course } from '@/schemas/accounts';
 
 export const accountStatus = pgEnum('account_status', ['active', 'suspended', 'deleted']);
+
+/** In byte order, so that an index can serve a search for the start of a text. */
+export function searchable(column: SQLWrapper): SQL {
+  return sql`(lower(${column}) collate "C")`;
+}
 
 /** A deleted account leaves a blank row, which other people's chats still point to. */
 export const profiles = pgTable(
@@ -41,6 +46,7 @@ export const profiles = pgTable(
   },
   (table) => [
     check('email_until_deleted', sql`(${table.email} is null) = (${table.status} = 'deleted')`),
+    index('profiles_by_name').on(searchable(table.displayName)),
   ]
 );
 

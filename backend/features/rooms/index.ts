@@ -14,4 +14,4 @@ export const roomsFeature: Feature = {
 export { openPairRoom } from './directory/service';
 export { createKeepAlive, UNVOUCHED_MS } from './keepAlive';
 export { roomsRouter } from './router';
-export { declineReservedSeats } from './seats/service';
+export { closeGroupRoom, declineReservedSeats } from './seats/service';

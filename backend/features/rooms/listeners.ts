@@ -1,6 +1,6 @@
 import type { Platform } from '@/backend/platform';
 
-import { accessEnded, erasingAccount, exportingAccount } from '../accounts';
+import { accessEnded, erasingAccount, exportingAccount, personChanged } from '../accounts';
 import { blockAdded, blockLifted, findingContacts, gatheringEvidence, type Block } from '../safety';
 import { deleteMessagesWrittenBy, lastMessagesBetween, messagesWrittenBy } from './chat/store';
 import { deleteTracesOf, listedRoomsHostedBy, roomsVisitedBy } from './directory/store';
@@ -8,15 +8,20 @@ import { changeRoom } from './seats/change';
 import { giveUpSeats } from './seats/service';
 import { seatsOf } from './seats/store';
 
-// The rooms of either, since one of them may be joining the other's at this moment.
-async function refreshRoomsOfBoth(tx: Platform, { blockerId, blockedId }: Block): Promise<void> {
-  const stays = await seatsOf(tx.db, [blockerId, blockedId]);
+async function refreshRoomsOf(tx: Platform, learnerIds: string[]): Promise<void> {
+  const stays = await seatsOf(tx.db, learnerIds);
   for (const roomId of new Set(stays.map((stay) => stay.roomId))) await changeRoom(tx, roomId);
+}
+
+// The rooms of either, since one of them may be joining the other's at this moment.
+function refreshRoomsOfBoth(tx: Platform, { blockerId, blockedId }: Block): Promise<void> {
+  return refreshRoomsOf(tx, [blockerId, blockedId]);
 }
 
 export const roomListeners = [
   blockAdded.listen(refreshRoomsOfBoth),
   blockLifted.listen(refreshRoomsOfBoth),
+  personChanged.listen((tx, { id }) => refreshRoomsOf(tx, [id])),
 
   findingContacts.listen(({ db }, { targetId }) => listedRoomsHostedBy(db, targetId)),
 

@@ -85,7 +85,7 @@ export function roomSocket(platform: Platform): SocketHandlers {
     },
     frames: {
       [FrameChannel.roomAudio](connection, frame) {
-        // The connection hears of an auto-mute at once, and the room only at its next change.
+        // The relay knows of an auto-mute too, but its news may come a moment later.
         if (!connection.learner.isMuted) relay.forward(connection, frame);
       },
     },

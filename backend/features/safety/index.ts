@@ -1,15 +1,21 @@
 import type { Feature } from '@/backend/platform';
 
-import { eraseSafetyRecords, exportSafetyRecords, forgetErasedTargets } from './privacy';
+import { carryStandingOver, forgetDepartures, noteDeparture } from './departures/service';
+import { eraseSafetyRecords, exportSafetyRecords } from './privacy';
 
 export const safetyFeature: Feature = {
-  sweeps: [forgetErasedTargets],
-  listeners: [exportSafetyRecords, eraseSafetyRecords],
+  sweeps: [forgetDepartures],
+  listeners: [exportSafetyRecords, eraseSafetyRecords, noteDeparture, carryStandingOver],
 };
 
 export { blockedEitherWay, blocksAmong } from './blocks/store';
+export { closeCase, reinstate, unmute } from './cases/decisions';
+export { lockCaseFile, type CaseFile } from './cases/file';
+export { listQueue, type QueuedCase } from './cases/store';
 export { blockAdded, blockLifted, findingContacts, gatheringEvidence, type Block } from './hooks';
 export { metSince, recordMeetings } from './meetings/store';
-export { reportedEitherWay } from './reports/store';
+export { addToRecord, listRecord, type RecordEntry } from './record/store';
+export { fileReport } from './reports/service';
+export { listReportsAgainst, reportedEitherWay, type FiledReport } from './reports/store';
 export { safetyRouter } from './router';
 export { requireUnmuted } from './standing';

@@ -7,6 +7,7 @@ import { aboutPersonSchema, reportSchema } from '@/schemas/safety';
 import { blockPerson, unblockPerson } from './blocks/service';
 import { listBlockedPeople } from './blocks/store';
 import { listRecentPeople } from './meetings/store';
+import { deleteNotice, hasNotice } from './notices/store';
 import { fileReport } from './reports/service';
 
 const pageSchema = z.object({ cursor: cursorSchema });
@@ -27,6 +28,12 @@ export const safetyRouter = router({
   report: learnerCall
     .input(reportSchema)
     .mutation(({ ctx, input }) => fileReport(ctx.platform, ctx.learner.id, input)),
+
+  hasReviewNotice: learnerCall.query(({ ctx }) => hasNotice(ctx.platform.db, ctx.learner.id)),
+
+  clearReviewNotice: learnerCall.mutation(({ ctx }) =>
+    deleteNotice(ctx.platform.db, ctx.learner.id)
+  ),
 
   blockedPeople: learnerCall
     .input(pageSchema)

@@ -6,10 +6,11 @@ import type { Sweep } from '@/backend/jobs';
 import { fingerprint, inTransaction, newToken, type Platform } from '@/backend/platform';
 import { learnerTopic } from '@/backend/realtime';
 import { DAY_MS, HOUR_MS } from '@/domain/durations';
-import type { SignedIn } from '@/schemas/accounts';
+import type { Profile, SignedIn } from '@/schemas/accounts';
 import { CloseCode } from '@/schemas/socket';
 
-import { findOrCreateProfile } from '../profiles/store';
+import { admittingNewcomer } from '../hooks';
+import { findOrCreateProfile, findProfile } from '../profiles/store';
 import * as store from './store';
 
 const UNUSED_LOGIN_LIFETIME_MS = 60 * DAY_MS;
@@ -18,15 +19,24 @@ function expiryCutoff(now: Date): Date {
   return subMilliseconds(now, UNUSED_LOGIN_LIFETIME_MS);
 }
 
+async function accountOf(tx: Platform, email: string): Promise<Profile> {
+  const profile = await findOrCreateProfile(tx.db, email, tx.clock.now());
+  if (profile.isOnboarded) return profile;
+
+  await admittingNewcomer.call(tx, profile);
+  // A listener may have changed it.
+  return (await findProfile(tx.db, profile.id)) ?? profile;
+}
+
 /** Signs a device in as the owner of a verified address, whose account is made on first use. */
 export function openLogin(platform: Platform, verifiedEmail: string): Promise<SignedIn> {
-  return inTransaction(platform, async ({ db, clock }) => {
+  return inTransaction(platform, async (tx) => {
     const token = newToken();
-    const profile = await findOrCreateProfile(db, verifiedEmail, clock.now());
-    await store.insertLogin(db, {
+    const profile = await accountOf(tx, verifiedEmail);
+    await store.insertLogin(tx.db, {
       userId: profile.id,
       tokenHash: fingerprint(token),
-      lastUsedAt: clock.now(),
+      lastUsedAt: tx.clock.now(),
     });
     return { token, profile };
   });

@@ -14,3 +14,8 @@ export function activeLangAfter(profile: Profile, learning: Course[]): LangCode 
 export function asPerson({ id, displayName, avatarUrl, status }: Profile): Person {
   return { id, displayName, avatarUrl, isDeleted: status === 'deleted' };
 }
+
+export function differsToOthers(before: Profile, after: Profile): boolean {
+  const shown = ['displayName', 'avatarUrl', 'isMuted'] as const;
+  return shown.some((field) => before[field] !== after[field]);
+}

@@ -3,7 +3,8 @@ import { learnerTopic } from '@/backend/realtime';
 import type { LangCode } from '@/domain/languages';
 import type { Course, Preferences, Profile, ProfileForm } from '@/schemas/accounts';
 
-import { activeLangAfter, courseIn } from './rules';
+import { personChanged } from '../hooks';
+import { activeLangAfter, courseIn, differsToOthers } from './rules';
 import { lockUndeletedProfile, updateProfile, type ProfileChanges } from './store';
 
 /** The one way to change a profile, so that the learner's open sockets always hear of it. */
@@ -21,6 +22,7 @@ export function changeProfile(
 
     const profile = await updateProfile(tx.db, learnerId, changes);
     learnerTopic.publish(tx, learnerId, { kind: 'profile', profile });
+    if (differsToOthers(current, profile)) await personChanged.call(tx, profile);
     return profile;
   });
 }

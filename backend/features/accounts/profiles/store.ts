@@ -1,10 +1,10 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/rows';
 import type { Person, Profile } from '@/schemas/accounts';
 
-import { profiles } from '../tables';
+import { profiles, searchable } from '../tables';
 
 type ProfileRow = typeof profiles.$inferSelect;
 export type ProfileChanges = Partial<Omit<ProfileRow, 'id' | 'createdAt'>>;
@@ -44,13 +44,39 @@ export async function findOrCreateProfile(
   return toProfile(onlyRow(rows));
 }
 
-export async function lockUndeletedProfile(db: Database, id: string): Promise<Profile | undefined> {
-  const [row] = await db
+/** By the start of the name, in any letter case. */
+export async function findProfilesNamed(
+  db: Database,
+  start: string,
+  limit: number
+): Promise<Profile[]> {
+  const pattern = `${start.replace(/[\\%_]/g, '\\$&')}%`;
+  const name = searchable(profiles.displayName);
+  const rows = await db
     .select()
     .from(profiles)
-    .where(and(eq(profiles.id, id), ne(profiles.status, 'deleted')))
-    .for('no key update');
+    .where(sql`${name} like lower(${pattern})`)
+    .orderBy(name)
+    .limit(limit);
+  return rows.map(toProfile);
+}
+
+export async function findProfileByEmail(
+  db: Database,
+  email: string
+): Promise<Profile | undefined> {
+  const [row] = await db.select().from(profiles).where(eq(profiles.email, email));
   return row && toProfile(row);
+}
+
+export async function lockProfile(db: Database, id: string): Promise<Profile | undefined> {
+  const [row] = await db.select().from(profiles).where(eq(profiles.id, id)).for('no key update');
+  return row && toProfile(row);
+}
+
+export async function lockUndeletedProfile(db: Database, id: string): Promise<Profile | undefined> {
+  const profile = await lockProfile(db, id);
+  return profile?.status === 'deleted' ? undefined : profile;
 }
 
 export async function updateProfile(

@@ -131,3 +131,15 @@ export async function giveUpSeats(
 export function declineReservedSeats(platform: Platform, learnerId: string): Promise<void> {
   return giveUpSeats(platform, learnerId, { reason: 'left', only: (stay) => !hasArrived(stay) });
 }
+
+/** Sends everyone out of a group room, for good. Tells whether there was an open one to close. */
+export async function closeGroupRoom(tx: Platform, roomId: string): Promise<boolean> {
+  const seating = await lockSeating(tx.db, roomId);
+  if (seating?.room.type !== 'group' || seating.room.state === 'closed') return false;
+
+  await applyChange(tx, seating, (next, now) => {
+    const emptied = unseat(next, seated(next), 'closed', now);
+    return { ...emptied, room: { ...next.room, closesAt: now } };
+  });
+  return true;
+}

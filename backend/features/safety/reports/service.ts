@@ -9,6 +9,8 @@ import { HOUR_MS } from '@/domain/durations';
 import type { ReportForm } from '@/schemas/safety';
 
 import { blockPerson } from '../blocks/service';
+import { weighReports } from '../cases/decisions';
+import { lockCaseFile, type CaseFile } from '../cases/file';
 import { findingContacts, gatheringEvidence, type Accusation, type Contact } from '../hooks';
 import { meetingsBetween } from '../meetings/store';
 import { requireSomeoneElse } from '../standing';
@@ -18,12 +20,24 @@ import { insertReport } from './store';
 const REPORTS: RateLimit = { name: 'reports', max: 20, perMs: HOUR_MS };
 const EVIDENCE_MESSAGES = 50;
 
+function notMet(): Refusal {
+  return new Refusal('FORBIDDEN', 'safety:refusals.notMet');
+}
+
+async function lockTarget(tx: Platform, targetId: string): Promise<CaseFile> {
+  const file = await lockCaseFile(tx, targetId);
+  if (!file) throw notMet();
+  if (file.profile.status === 'deleted')
+    throw new Refusal('FORBIDDEN', 'safety:refusals.accountGone');
+  return file;
+}
+
 async function requireContacts(platform: Platform, accusation: Accusation): Promise<Contact[]> {
   const met = await meetingsBetween(platform.db, accusation.reporterId, accusation.targetId);
   const answers = await findingContacts.call(platform, accusation);
   const contacts = [...met, ...answers.flat()];
 
-  if (contacts.length === 0) throw new Refusal('FORBIDDEN', 'safety:refusals.notMet');
+  if (contacts.length === 0) throw notMet();
   return contacts;
 }
 
@@ -46,9 +60,10 @@ export async function fileReport(
   const accusation = { reporterId, targetId };
   requireSomeoneElse(reporterId, targetId);
   await spendAllowance(platform, REPORTS, reporterId);
-  const contacts = await requireContacts(platform, accusation);
 
   return inTransaction(platform, async (tx) => {
+    const file = await lockTarget(tx, targetId);
+    const contacts = await requireContacts(tx, accusation);
     const report = await insertReport(tx.db, {
       ...accusation,
       reason,
@@ -59,6 +74,7 @@ export async function fileReport(
       createdAt: tx.clock.now(),
     });
     if (alsoBlock) await blockPerson(tx, { blockerId: reporterId, blockedId: targetId });
+    await weighReports(tx, file);
     return report;
   });
 }

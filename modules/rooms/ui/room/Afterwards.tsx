@@ -13,26 +13,25 @@ import type { RoomEnding, RoomView } from '@/schemas/rooms';
 
 import { partnerIn } from '../../logic/members';
 
-/** After a no-show there is nothing to tell: the search goes on. */
-type Ending = Exclude<RoomEnding, 'noShow'>;
-
-const LOOKS: Record<Ending, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<RoomEnding, { icon: IconName; tone: Tone }> = {
   left: { icon: 'checkmark-circle-outline', tone: 'brand' },
   partnerLeft: { icon: 'checkmark-circle-outline', tone: 'brand' },
+  noShow: { icon: 'hourglass-outline', tone: 'warning' },
   dropped: { icon: 'cloud-offline-outline', tone: 'warning' },
   removed: { icon: 'exit-outline', tone: 'danger' },
+  closed: { icon: 'shield-outline', tone: 'neutral' },
   elsewhere: { icon: 'phone-portrait-outline', tone: 'info' },
   full: { icon: 'people-outline', tone: 'warning' },
   unavailable: { icon: 'lock-closed-outline', tone: 'neutral' },
 };
 
-function mayJoinAgain(ending: Ending, room: RoomView | undefined): boolean {
+function mayJoinAgain(ending: RoomEnding, room: RoomView | undefined): boolean {
   if (ending === 'dropped') return room?.type === 'group';
   return ending === 'elsewhere' || ending === 'full';
 }
 
 interface AfterwardsProps {
-  ending: Ending;
+  ending: RoomEnding;
   /** Known only if the learner got in. */
   room?: RoomView;
   onJoinAgain: () => void;
@@ -62,7 +61,7 @@ export function Afterwards({ ending, room, onJoinAgain, onChoose }: AfterwardsPr
           onPress={() => router.dismissTo('/rooms')}
         />
       </EmptyState>
-      {partner && (
+      {partner && ending !== 'noShow' && (
         <Section title={t('afterwards.partner')}>
           <PersonCard person={partner.person} onPress={() => onChoose(partner.person)} />
         </Section>

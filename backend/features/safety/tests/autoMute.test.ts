@@ -1,0 +1,60 @@
+import { HOUR_MS } from '@/domain/durations';
+import { openChat } from '@/tests/support/chat';
+import { report, reportHost } from '@/tests/support/console';
+import { buy } from '@/tests/support/credits';
+import { gather, hears, received, setMuted } from '@/tests/support/rooms';
+import { twoServersForFile } from '@/tests/support/twoServers';
+
+const { east, people } = twoServersForFile();
+
+const isMuted = async ({ api }) => (await api.profile.get.query()).isMuted;
+
+test('the third reporter mutes the account at once, in a live room too', async () => {
+  const [ben, ana, ...others] = await people(4);
+  const roomId = await gather(ben, ana, ...others);
+  await setMuted(ben, roomId, false);
+  for (const reporter of others) await report(reporter, ben);
+  expect(await hears(ana, ben)).toBe(true);
+
+  await report(ana, ben);
+
+  expect(await hears(ana, ben)).toBe(false);
+  const { room } = (await received(ana, 'room.changed')).at(-1);
+  expect(room.members[0]).toMatchObject({ person: { id: ben.id }, muted: true });
+  ben.socket.send({ type: 'room.message', roomId, text: 'Allô ?' });
+  expect(await ben.socket.next('refused')).toMatchObject({ reason: 'safety:refusals.muted' });
+});
+
+test('three reports at the same moment mute, and the tutor still answers', async () => {
+  const ben = await east.addLearner();
+  await reportHost(east, ben, 3);
+  await buy(ben);
+
+  expect(await isMuted(ben)).toBe(true);
+  expect((await (await openChat(ben)).send()).reply).not.toBe('');
+});
+
+test('one person who reports three times mutes nobody, even from three accounts in turn', async () => {
+  const ben = await east.addLearner();
+  const [ana] = await reportHost(east, ben, 1);
+  await report(ana, ben);
+  await report(ana, ben);
+  expect(await isMuted(ben)).toBe(false);
+
+  for (let round = 0; round < 3; round += 1) {
+    const [again] = await reportHost(east, ben, 1);
+    await again.api.account.delete.mutate({ confirmation: 'DELETE' });
+  }
+  expect(await isMuted(ben)).toBe(false);
+});
+
+test.each([
+  [24 * HOUR_MS - 1, true],
+  [24 * HOUR_MS, false],
+])('with %i ms between the first report and the third, muted is %s', async (gapMs, muted) => {
+  const ben = await east.addLearner();
+  await reportHost(east, ben, 1);
+  await east.advance(gapMs);
+  await reportHost(east, ben, 2);
+  expect(await isMuted(ben)).toBe(muted);
+});
