@@ -1,3 +1,4 @@
+import { consoleFeature } from '../console';
 import type { Feature } from '../platform';
 import { accountsFeature } from './accounts';
 import { billingFeature } from './billing';
@@ -19,4 +20,5 @@ export const features: Feature[] = [
   roomsFeature,
   matchingFeature,
   friendsFeature,
+  consoleFeature,
 ];
