@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { gradients } from './config/theme';
 import { LANG_CODES } from './domain/languages';
+import { withNotifications } from './native/withNotifications';
 
 const APP_ID = 'com.saywren.app';
 const [BRAND_GROUND] = gradients.green;
@@ -112,4 +113,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withNotifications(config);

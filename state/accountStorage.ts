@@ -21,6 +21,15 @@ export interface StoredValue<Value> {
 let account: OpenAccount | null = null;
 const changes = createListeners<void>();
 
+// Each tab of a browser has its own copy in memory, and must not write over another tab's change.
+if (process.env.EXPO_OS === 'web') {
+  window.addEventListener('storage', ({ key, newValue }) => {
+    if (!account || !key?.startsWith(account.keyPrefix)) return;
+    account.jsonByName.set(key.slice(account.keyPrefix.length), newValue);
+    changes.emit();
+  });
+}
+
 async function accountKeys(): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
   return keys.filter((key) => key.startsWith(ANY_ACCOUNT_PREFIX));

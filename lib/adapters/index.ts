@@ -5,6 +5,7 @@ import { createRealtime } from '@/lib/realtime';
 
 import { callAudio } from './callAudio';
 import { network } from './network';
+import { notifier } from './notifier';
 import { recogniser } from './recogniser';
 import { speaker } from './speaker';
 import { tokenStore } from './tokenStore';
@@ -16,6 +17,7 @@ export const devicePorts: Ports = {
   callAudio,
   clock: systemClock,
   network,
+  notifier,
   realtime: createRealtime({ clock: systemClock, openSocket: () => new WebSocket(socketUrl) }),
   recogniser,
   speaker,

@@ -5,6 +5,7 @@ import type { Clock } from '@/domain/clock';
 import type { Billing } from './billing';
 import type { CallAudio } from './callAudio';
 import type { Network } from './network';
+import type { Notifier } from './notifier';
 import type { Realtime } from './realtime';
 import type { Recogniser } from './recogniser';
 import type { Speaker } from './speaker';
@@ -17,6 +18,7 @@ export interface Ports {
   callAudio: CallAudio;
   clock: Clock;
   network: Network;
+  notifier: Notifier;
   realtime: Realtime;
   recogniser: Recogniser;
   speaker: Speaker;

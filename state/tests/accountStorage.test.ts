@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { openAccountStorage, storedValue, wipeAccountStorage } from '../accountStorage';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 
 const words = storedValue('words', z.array(z.string()), []);

@@ -69,6 +69,15 @@ test('a cache that cannot be read is dropped', async ({ page, learner }) => {
   await expect(balanceOf(page, 60)).toBeVisible();
 });
 
+test('a draft typed in one tab is there in the other', async ({ page, context }) => {
+  const otherTab = await context.newPage();
+  await otherTab.goto('/chat');
+  await otherTab.getByRole('textbox', { name: 'Message' }).fill('hola');
+
+  await page.getByRole('button', { name: /^Chat/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('hola');
+});
+
 test('after sign-out, the next account sees nothing of the last', async ({
   page,
   server,

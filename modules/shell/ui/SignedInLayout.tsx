@@ -3,7 +3,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useTimezoneSync } from '@/modules/accounts';
 import { useCreditSync } from '@/modules/billing';
+import { FriendsProvider } from '@/modules/friends';
 import { BadgeCelebration, useProgressSync } from '@/modules/progress';
+import { useReviewNotice } from '@/modules/safety';
 
 import { useFollowHeldLink } from '../data/heldLink';
 import { ConnectionNotice } from './ConnectionNotice';
@@ -14,9 +16,10 @@ export function SignedInLayout() {
   useTimezoneSync();
   useCreditSync();
   useProgressSync();
+  useReviewNotice();
 
   return (
-    <>
+    <FriendsProvider>
       <ConnectionNotice />
       {/* Measures again, since screens below the notice are already clear of the status bar. */}
       <SafeAreaProvider>
@@ -25,6 +28,6 @@ export function SignedInLayout() {
         </Stack>
         <BadgeCelebration />
       </SafeAreaProvider>
-    </>
+    </FriendsProvider>
   );
 }

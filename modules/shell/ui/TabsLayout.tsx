@@ -2,6 +2,8 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { useWaitingCount } from '@/modules/friends';
+
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -10,6 +12,7 @@ const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 export function TabsLayout() {
   const { t } = useTranslation('shell');
+  const waitingCount = useWaitingCount();
 
   return (
     <Tabs
@@ -18,7 +21,11 @@ export function TabsLayout() {
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ route, label }) => (
-        <Tabs.Screen key={route} name={route} options={{ title: t(label) }} />
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{ title: t(label), tabBarBadge: route === 'friends' ? waitingCount : 0 }}
+        />
       ))}
     </Tabs>
   );

@@ -38,6 +38,7 @@ export const test = base.extend({
   },
 
   /** Must be empty when the test ends. A test that causes one on purpose takes it out. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   async faults({}, provide) {
     const faults = [];
     await provide(faults);

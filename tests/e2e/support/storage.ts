@@ -6,6 +6,7 @@ export function storageOf(origin: string, learner: SignedIn | null) {
     ? [
         { name: 'saywren.token', value: learner.token },
         { name: 'saywren.profile', value: JSON.stringify(learner.profile) },
+        { name: `saywren.account/${learner.profile.id}/agreedToRules`, value: 'true' },
       ]
     : [];
   return { cookies: [], origins: [{ origin, localStorage }] };

@@ -40,7 +40,9 @@ function routesWith(screensByFile) {
   const files = readdirSync('app', { recursive: true }).filter((file) => file.endsWith('.tsx'));
   const keys = () => [...files.map((file) => `./${file}`), ...Object.keys(screensByFile)];
   const load = (file) =>
-    file in screensByFile ? { default: screensByFile[file] } : require(`../../../app/${file}`);
+    file in screensByFile
+      ? { default: screensByFile[file] }
+      : jest.requireActual(`../../../app/${file}`);
   return Object.assign(load, { keys });
 }
 

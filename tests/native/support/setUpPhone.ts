@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './notificationTray';
 
 // Node has these and Hermes does not, so code that leans on one must fail here too.
 for (const name of [
@@ -39,19 +40,23 @@ jest.mock('expo', () => {
     name === 'OngoingCall' ? {} : expo.requireNativeModule(name);
   return { ...expo, requireNativeModule };
 });
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock')
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
-jest.mock('react-native-audio-api', () => require('react-native-audio-api/mock'));
+jest.mock('react-native-audio-api', () => jest.requireActual('react-native-audio-api/mock'));
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest')
+  jest.requireActual('react-native-keyboard-controller/jest')
 );
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // A list draws no rows until it has a size, and the setup file of flash-list 2.0.2 is broken.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
