@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
-import { languageChoices, LEVEL_CHOICES, type Choice } from '@/components/choices';
+import { languageChoices, LEVEL_CHOICES } from '@/components/choices';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { ListGroup } from '@/components/ListGroup';
 import { Notice } from '@/components/Notice';
@@ -14,11 +14,11 @@ import { ToggleRow } from '@/components/ToggleRow';
 import { languagesOf, levelIn } from '@/domain/partnerLevel';
 import { useOfflineReason } from '@/hooks/useOfflineReason';
 import { useProfile } from '@/hooks/useProfile';
-import type { RoomMode } from '@/schemas/rooms';
 
 import { useWishes } from '../data/useWishes';
 import type { SearchIn } from '../logic/search';
 import { withLanguage, withMaxLevel, withMinLevel } from '../logic/wishes';
+import { ModeSwitch } from './ModeSwitch';
 
 export function Preferences({ problem, start }: SearchIn<'choosing'>) {
   const { t } = useTranslation('matching');
@@ -27,10 +27,6 @@ export function Preferences({ problem, start }: SearchIn<'choosing'>) {
   const [wishes, setWishes] = useWishes();
   const hasInterests = profile.interests.length > 0;
 
-  const modes: Choice<RoomMode>[] = [
-    { value: 'voice', icon: 'mic-outline', label: t('wishes.modes.voice') },
-    { value: 'text', icon: 'chatbubble-outline', label: t('wishes.modes.text') },
-  ];
   const footer = (
     <>
       {offlineReason ? (
@@ -48,12 +44,7 @@ export function Preferences({ problem, start }: SearchIn<'choosing'>) {
 
   return (
     <Screen title={t('wishes.title')} footer={footer}>
-      <SegmentedSwitch
-        label={t('wishes.mode')}
-        choices={modes}
-        value={wishes.mode}
-        onChange={(mode) => setWishes({ ...wishes, mode })}
-      />
+      <ModeSwitch value={wishes.mode} onChange={(mode) => setWishes({ ...wishes, mode })} />
       <Section title={t('wishes.language')}>
         <ChipGroup
           label={t('wishes.language')}

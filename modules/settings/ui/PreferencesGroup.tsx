@@ -5,12 +5,14 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SegmentedSwitch } from '@/components/SegmentedSwitch';
 import { space } from '@/config/theme';
+import { NotificationsRow } from '@/modules/friends';
 import { APPEARANCES, setAppearance, useAppearance } from '@/state/appearance';
 
 export function PreferencesGroup() {
   const { t } = useTranslation('settings');
   return (
     <ListGroup title={t('groups.preferences')}>
+      <NotificationsRow />
       <AppearanceRow />
     </ListGroup>
   );

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, not, or, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/rows';
@@ -6,6 +6,7 @@ import type { Invitation } from '@/schemas/friends';
 
 import { personColumns } from '../../accounts';
 import { profiles } from '../../accounts/tables';
+import { blockedEitherWay } from '../../safety';
 import { invitations, type InvitationRow } from '../tables';
 
 const MAX_LISTED = 20;
@@ -61,7 +62,7 @@ export function listInvitations(db: Database, learnerId: string, now: Date): Pro
     .select({ id, from: personColumns, lang, mode, roomId })
     .from(invitations)
     .innerJoin(profiles, eq(profiles.id, fromId))
-    .where(and(involving(learnerId), gt(expiresAt, now)))
+    .where(and(involving(learnerId), gt(expiresAt, now), not(blockedEitherWay(learnerId, fromId))))
     .orderBy(expiresAt)
     .limit(MAX_LISTED);
 }

@@ -5,14 +5,13 @@ import { useStore } from 'zustand';
 
 import { Avatar } from '@/components/Avatar';
 import { Bubble } from '@/components/Bubble';
-import { Button } from '@/components/Button';
 import { Composer } from '@/components/Composer';
 import { MessageList } from '@/components/MessageList';
+import { RefusedMessage } from '@/components/RefusedMessage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { space, TOUCH_TARGET } from '@/config/theme';
 import type { LangCode } from '@/domain/languages';
-import { useErrorText } from '@/hooks/useErrorText';
 import { useNameOf } from '@/hooks/useNameOf';
 import { useProfile } from '@/hooks/useProfile';
 import type { Person } from '@/schemas/accounts';
@@ -86,8 +85,7 @@ function TheirLine(props: Omit<ChatLogProps, 'chat'> & { message: RoomMessage })
 }
 
 function Delivery({ line, chat }: { line: ChatLine; chat: RoomChat }) {
-  const { t } = useTranslation(['rooms', 'common']);
-  const errorText = useErrorText();
+  const { t } = useTranslation('rooms');
 
   if (line.status === 'delivered') return null;
   if (line.status === 'sending') {
@@ -98,26 +96,11 @@ function Delivery({ line, chat }: { line: ChatLine; chat: RoomChat }) {
     );
   }
   return (
-    <>
-      <Text role="alert" variant="caption" tone="danger">
-        {errorText(line.refusal)}
-      </Text>
-      <View style={styles.remedies}>
-        <Button
-          compact
-          variant="plain"
-          tone="neutral"
-          label={t('chat.discard')}
-          onPress={() => chat.discard(line.clientId)}
-        />
-        <Button
-          compact
-          variant="plain"
-          label={t('common:retry')}
-          onPress={() => chat.send(line.text, line.clientId)}
-        />
-      </View>
-    </>
+    <RefusedMessage
+      refusal={line.refusal}
+      onDiscard={() => chat.discard(line.clientId)}
+      onRetry={() => chat.send(line.text, line.clientId)}
+    />
   );
 }
 
@@ -149,5 +132,4 @@ const styles = StyleSheet.create({
   authored: { flexDirection: 'row', alignItems: 'flex-end' },
   author: { width: TOUCH_TARGET, height: TOUCH_TARGET, justifyContent: 'flex-end' },
   words: { flex: 1 },
-  remedies: { flexDirection: 'row' },
 });

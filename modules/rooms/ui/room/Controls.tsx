@@ -8,26 +8,40 @@ import { showToast } from '@/components/Toast';
 import { serverAddress } from '@/config/settings';
 import { space } from '@/config/theme';
 import { useProfile } from '@/hooks/useProfile';
+import { useBefriending } from '@/modules/friends';
+import type { Person } from '@/schemas/accounts';
 
 import { shareLink } from '../../data/shareLink';
 import { useSound } from '../../data/useVisit';
+import { partnerIn } from '../../logic/members';
 import { microphoneProblemOf } from '../../logic/sound';
 import type { Presence, Visit } from '../../logic/visit';
 
 interface ControlsProps {
   visit: Visit;
   presence: Presence;
-  /** Given in a 1:1 room. */
-  onPartnerOptions?: () => void;
 }
 
-export function Controls({ visit, presence, onPartnerOptions }: ControlsProps) {
+export function Controls({
+  visit,
+  presence,
+  onChoose,
+}: ControlsProps & { onChoose: (person: Person) => void }) {
   const { t } = useTranslation('rooms');
+  const partner = partnerIn(presence.room, useProfile().id)?.person;
+
   return (
     <View style={styles.bar}>
       {presence.audio && <MuteControl visit={visit} presence={presence} />}
-      {onPartnerOptions ? (
-        <Control icon="shield-outline" label={t('controls.safety')} onPress={onPartnerOptions} />
+      {partner ? (
+        <>
+          <AddFriendControl person={partner} />
+          <Control
+            icon="shield-outline"
+            label={t('controls.safety')}
+            onPress={() => onChoose(partner)}
+          />
+        </>
       ) : (
         <InviteControl roomId={presence.room.id} />
       )}
@@ -66,6 +80,11 @@ function MuteControl({ visit, presence: { audio, muted } }: ControlsProps) {
       onPress={() => visit.setMuted(true)}
     />
   );
+}
+
+function AddFriendControl({ person }: { person: Person }) {
+  const { standing, control } = useBefriending(person);
+  return <Control tone={standing === 'none' ? 'neutral' : 'brand'} {...control} />;
 }
 
 function InviteControl({ roomId }: { roomId: string }) {

@@ -77,7 +77,7 @@ function Stage({ visit, presence, onChoose }: ConversationProps) {
         )}
       </ScrollView>
       <View style={styles.divider} />
-      <Controls visit={visit} presence={presence} onPartnerOptions={choosePartner} />
+      <Controls visit={visit} presence={presence} onChoose={onChoose} />
     </View>
   );
 }

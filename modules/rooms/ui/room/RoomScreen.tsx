@@ -53,12 +53,13 @@ interface OutsideProps {
 }
 
 function Outside({ visit, state, onChoose }: OutsideProps) {
+  const { invited } = useLocalSearchParams();
   const enter = () => visit.enter();
   if (state.status === 'joining') return <Joining />;
   if (state.status === 'failed') return <ErrorState error={state.refusal} onRetry={enter} />;
 
   const { ending, room } = state;
-  if (ending === 'noShow') return <Redirect href="/match?resume=1" />;
+  if (ending === 'noShow' && !invited) return <Redirect href="/match?resume=1" />;
   if (ending === 'left' && room?.type === 'group') return <GoBack />;
   return <Afterwards ending={ending} room={room} onJoinAgain={enter} onChoose={onChoose} />;
 }

@@ -1,0 +1,60 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import { showToast } from '@/components/Toast';
+import { SECOND_MS } from '@/domain/durations';
+import { useErrorText } from '@/hooks/useErrorText';
+import type { Relation } from '@/schemas/friends';
+import type { Page } from '@/schemas/paging';
+import { api, queryClient, trpc } from '@/state/server';
+
+import { reread } from './reread';
+
+const PAGING = { getNextPageParam: (page: Page<unknown>) => page.nextCursor };
+
+// Asked for by the few who are looking, which costs less than telling every friend of every change.
+const PRESENCE_EVERY_MS = 10 * SECOND_MS;
+
+function presencePolling(isWatched: boolean) {
+  return { refetchInterval: isWatched && PRESENCE_EVERY_MS };
+}
+
+export function useFriends({ isWatched = false } = {}) {
+  return useInfiniteQuery(
+    trpc.friends.list.infiniteQueryOptions({}, { ...PAGING, ...presencePolling(isWatched) })
+  );
+}
+
+export function useRequests() {
+  return useInfiniteQuery(trpc.friends.requests.infiniteQueryOptions({}, PAGING));
+}
+
+/** Unread messages and open requests, for the tab. */
+export function useWaitingCount(): number {
+  const { data } = useQuery(trpc.friends.waiting.queryOptions());
+  return data ? data.unread + data.requests : 0;
+}
+
+function listedRelation(userId: string): Relation | undefined {
+  const pages = queryClient.getQueryData(trpc.friends.list.infiniteQueryKey({}))?.pages ?? [];
+  const friend = pages.flatMap(({ items }) => items).find(({ person }) => person.id === userId);
+  return friend && { standing: 'friends', person: friend.person, isOnline: friend.isOnline };
+}
+
+export function useRelation(userId: string, { isWatched = false } = {}) {
+  const options = trpc.friends.relation.queryOptions({ userId }, presencePolling(isWatched));
+  return useQuery({ ...options, initialData: () => listedRelation(userId) });
+}
+
+type FriendChange = 'request' | 'accept' | 'decline' | 'remove';
+
+export function useFriendChange(change: FriendChange, userId: string, confirmation?: string) {
+  const errorText = useErrorText();
+  return useMutation({
+    async mutationFn() {
+      await api.friends[change].mutate({ userId });
+      if (confirmation) showToast(confirmation);
+    },
+    onError: (error) => showToast(errorText(error), 'danger'),
+    onSettled: () => reread(trpc.friends.pathKey()),
+  });
+}
