@@ -7,7 +7,6 @@ import {
   IOSConfig,
   withAppDelegate,
   withDangerousMod,
-  withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 import sharp from 'sharp';
@@ -55,11 +54,11 @@ const withStatusBarIcon: ConfigPlugin = (config) =>
     },
   ]);
 
+const withPermission: ConfigPlugin = (config) =>
+  AndroidConfig.Permissions.withPermissions(config, ['android.permission.POST_NOTIFICATIONS']);
+
+const STEPS = [withBridgingHeader, withMonitoringFromLaunch, withStatusBarIcon, withPermission];
+
 /** Sets up react-native-notifications, which has no config plugin, for local notifications. */
 export const withNotifications: ConfigPlugin = (config) =>
-  withPlugins(config, [
-    withBridgingHeader,
-    withMonitoringFromLaunch,
-    withStatusBarIcon,
-    [AndroidConfig.Permissions.withPermissions, ['android.permission.POST_NOTIFICATIONS']],
-  ]);
+  STEPS.reduce((current, step) => step(current), config);
