@@ -1,6 +1,6 @@
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { gradients } from './config/theme';
 import { LANG_CODES } from './domain/languages';
@@ -73,7 +73,7 @@ function serverOrigin(): string | undefined {
   throw new Error('SAYWREN_SERVER_URL must be an address such as https://saywren.example.com');
 }
 
-const config: ExpoConfig = {
+export const appConfig: ExpoConfig = {
   name: 'Saywren',
   slug: 'saywren',
   version: '1.0.0',
@@ -113,4 +113,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default withNotifications(config);
+export default ({ config: base }: ConfigContext) => withNotifications({ ...base, ...appConfig });

@@ -1,7 +1,7 @@
 require('tsx/cjs');
 
 const { name, slug, version, scheme, platforms, userInterfaceStyle, extra } =
-  require('../../app.config.ts').default;
+  require('../../app.config.ts').appConfig;
 
 // Only what a bundle reads: the native project is always built from the root's config.
 module.exports = { name, slug, version, scheme, platforms, userInterfaceStyle, extra };
