@@ -3,6 +3,7 @@ import type { Feature } from '../platform';
 import { accountsFeature } from './accounts';
 import { billingFeature } from './billing';
 import { friendsFeature } from './friends';
+import { lessonsFeature } from './lessons';
 import { matchingFeature } from './matching';
 import { progressFeature } from './progress';
 import { roomsFeature } from './rooms';
@@ -20,5 +21,3 @@ export const features: Feature[] = [
   roomsFeature,
   matchingFeature,
   friendsFeature,
-  consoleFeature,
-];

@@ -3,6 +3,7 @@ import { billingRouter } from '../features/billing';
 import { dmRouter, friendsRouter, invitationsRouter } from '../features/friends';
 import { historyRouter } from '../features/history';
 import { homeRouter } from '../features/home';
+import { lessonsRouter } from '../features/lessons';
 import { matchingRouter } from '../features/matching';
 import { progressRouter } from '../features/progress';
 import { roomsRouter } from '../features/rooms';
@@ -19,6 +20,7 @@ export const api = router({
   history: historyRouter,
   home: homeRouter,
   invitations: invitationsRouter,
+  lessons: lessonsRouter,
   matching: matchingRouter,
   profile: profileRouter,
   progress: progressRouter,
