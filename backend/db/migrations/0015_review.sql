@@ -1,0 +1,1 @@
+ALTER TABLE "corrections" ADD COLUMN "dismissed" boolean DEFAULT false NOT NULL;
