@@ -21,3 +21,6 @@ export const features: Feature[] = [
   roomsFeature,
   matchingFeature,
   friendsFeature,
+  lessonsFeature,
+  consoleFeature,
+];

@@ -2,6 +2,7 @@ import type { Platform } from '@/backend/platform';
 
 import { addSampleFriendship } from './friends';
 import { createSampleLearners } from './learners';
+import { addSampleLessons } from './lessons';
 import { addSamplePractice } from './practice';
 import { addSamplePurchases } from './purchases';
 import { addSampleReports } from './reports';
@@ -12,6 +13,7 @@ export async function addSampleData(platform: Platform): Promise<void> {
 
   await addSamplePurchases(platform, learners);
   await addSampleSessions(platform, learners);
+  await addSampleLessons(platform, learners);
   await addSampleFriendship(platform, learners);
   await addSamplePractice(platform, learners);
   await addSampleReports(platform);
