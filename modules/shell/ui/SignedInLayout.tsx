@@ -5,6 +5,7 @@ import { useTimezoneSync } from '@/modules/accounts';
 import { useCreditSync } from '@/modules/billing';
 import { FriendsProvider } from '@/modules/friends';
 import { BadgeCelebration, useProgressSync } from '@/modules/progress';
+import { ReviewHost } from '@/modules/review';
 import { useReviewNotice } from '@/modules/safety';
 
 import { useFollowHeldLink } from '../data/heldLink';
@@ -27,6 +28,7 @@ export function SignedInLayout() {
           <Stack.Screen name="(tabs)" />
         </Stack>
         <BadgeCelebration />
+        <ReviewHost />
       </SafeAreaProvider>
     </FriendsProvider>
   );
