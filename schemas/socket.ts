@@ -5,8 +5,10 @@ import { friendClientEvents, type FriendServerEvent } from './friends';
 import { matchClientEvents, type MatchServerEvent } from './matching';
 import type { ProgressServerEvent } from './progress';
 import type { RefusalBody } from './refusal';
+import type { ReviewServerEvent } from './review';
 import { roomClientEvents, type RoomServerEvent } from './rooms';
 import type { SafetyServerEvent } from './safety';
+import type { TopicCardServerEvent } from './topicCards';
 import type { TutorServerEvent } from './tutor';
 import { voiceClientEvents, type VoiceServerEvent } from './voice';
 
@@ -47,6 +49,8 @@ export type ServerEvent =
   | ProgressServerEvent
   | VoiceServerEvent
   | TutorServerEvent
+  | ReviewServerEvent
+  | TopicCardServerEvent
   | FriendServerEvent
   | SafetyServerEvent;
 

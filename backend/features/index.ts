@@ -6,6 +6,7 @@ import { friendsFeature } from './friends';
 import { lessonsFeature } from './lessons';
 import { matchingFeature } from './matching';
 import { progressFeature } from './progress';
+import { reviewFeature } from './review';
 import { roomsFeature } from './rooms';
 import { safetyFeature } from './safety';
 import { tutorFeature } from './tutor';
@@ -23,4 +24,5 @@ export const features: Feature[] = [
   friendsFeature,
   lessonsFeature,
   consoleFeature,
+  reviewFeature,
 ];

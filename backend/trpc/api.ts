@@ -6,8 +6,10 @@ import { homeRouter } from '../features/home';
 import { lessonsRouter } from '../features/lessons';
 import { matchingRouter } from '../features/matching';
 import { progressRouter } from '../features/progress';
+import { reviewRouter } from '../features/review';
 import { roomsRouter } from '../features/rooms';
 import { safetyRouter } from '../features/safety';
+import { topicCardsRouter } from '../features/topicCards';
 import { tutorRouter } from '../features/tutor';
 import { voiceRouter } from '../features/voice';
 import { router } from '.';
@@ -24,8 +26,10 @@ export const api = router({
   matching: matchingRouter,
   profile: profileRouter,
   progress: progressRouter,
+  review: reviewRouter,
   rooms: roomsRouter,
   safety: safetyRouter,
+  topicCards: topicCardsRouter,
   tutor: tutorRouter,
   voice: voiceRouter,
 });
