@@ -20,6 +20,14 @@ export const learnerTextSchema = typedText({
   reason: 'tutor:refusals.textLength',
 });
 
+export const SITUATION_MAX = 200;
+
+export const situationSchema = typedLine({
+  min: 1,
+  max: SITUATION_MAX,
+  reason: 'tutor:refusals.situationLength',
+});
+
 export const sessionKindSchema = z.enum(SESSION_KINDS);
 
 export const startSessionSchema = z.object({
@@ -28,7 +36,7 @@ export const startSessionSchema = z.object({
   lang: langSchema,
   /** Null turns bilingual mode off. Left out, the learner's level decides. */
   explainLang: langSchema.nullish(),
-  situation: typedLine({ min: 1, max: 200, reason: 'tutor:refusals.situationLength' }).optional(),
+  situation: situationSchema.optional(),
   /** Gives back the session of this kind, language and situation that is still open, if any. */
   resume: z.boolean().optional(),
 });
@@ -60,6 +68,8 @@ export interface AiSession {
 
 export interface SavedCorrection extends Correction {
   id: string;
+  /** The learner has said that they were right, or did not say that. */
+  dismissed: boolean;
 }
 
 interface Line {
@@ -86,6 +96,8 @@ export interface LearnerLine extends Line, Feedback {
   clientId: string;
   inputMode: InputMode;
   reasonLang: LangCode;
+  /** In a lesson, the prompt that this line answers. */
+  task: string | null;
 }
 
 export type TranscriptLine = TutorLine | LearnerLine;

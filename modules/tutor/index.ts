@@ -1,6 +1,11 @@
-export { startSession } from './data/sessions';
+export { rememberedExplainLang, startSession } from './data/sessions';
 export { cacheTurn, forgetTranscript, useTranscript } from './data/transcripts';
 export { useHints } from './data/useHints';
+export { useReplyStore } from './data/useReplyStore';
+export { isOutOfCredit } from './data/useSending';
 export { TutorChatScreen } from './ui/chat/TutorChatScreen';
+export { PhraseCard } from './ui/lineHelp/PhraseCard';
+export { WrenBubble } from './ui/lineHelp/WrenBubble';
+export { AwaitedReply } from './ui/transcript/AwaitedReply';
 export { GrowingBubble } from './ui/transcript/GrowingBubble';
 export { TranscriptRow } from './ui/transcript/TranscriptRow';

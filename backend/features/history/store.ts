@@ -18,7 +18,7 @@ const preview = sql<string>`(
 
 const correctionCount = sql`(
   select count(*) from ai_messages join corrections on message_id = ai_messages.id
-  where session_id = ai_sessions.id
+  where session_id = ai_sessions.id and not dismissed
 )`.mapWith(Number);
 
 function isInHistoryOf(learnerId: string) {

@@ -16,16 +16,32 @@ export const tutorFeature: Feature = {
   ],
 };
 
-export { sessionClosed } from './hooks';
+export { withClaim } from './claims/service';
+export { findingLine, lineSaved, recallingMistakes, sessionClosed, type HelpedLine } from './hooks';
+export { withHelp } from './lineHelp/store';
+export {
+  askForJson,
+  ENGLISH_NAMES,
+  lineUpKana,
+  spellOut,
+  toPlainText,
+  type PastMistake,
+  type Prompt,
+  type TutorTurn,
+} from './model';
+export { refusingModelErrors } from './modelRefusal';
 export { tutorRouter } from './router';
 export {
   addVoiceSeconds,
+  chooseExplainLang,
   deleteSession,
   endSession,
   requireOpenSession,
   requireSession,
   startSession,
 } from './sessions/service';
-export { toAiSession, type Session } from './sessions/store';
-export { readTranscript } from './transcripts/service';
+export { findSession, toAiSession, type Session } from './sessions/store';
+export { dismissCorrections, readTranscript } from './transcripts/service';
+export { findTurnsBegunBy } from './transcripts/store';
+export { streamTo } from './turns/deltas';
 export { takeTurn } from './turns/service';

@@ -1,20 +1,13 @@
-import type { Platform } from '@/backend/platform';
-import { notify } from '@/backend/realtime';
 import { learnerCall, router } from '@/backend/trpc';
+import { aboutLineSchema } from '@/schemas/lineHelp';
 import { explainInSchema, inSessionSchema, sendSchema, startSessionSchema } from '@/schemas/tutor';
 
 import { hintsFor } from './hints';
+import { readingOf, translationOf } from './lineHelp/service';
 import { endSession, explainIn, startSession } from './sessions/service';
 import { readTranscript } from './transcripts/service';
+import { streamTo } from './turns/deltas';
 import { takeTurn } from './turns/service';
-
-function streamTo(platform: Platform, learnerId: string, clientId: string) {
-  let offset = 0;
-  return (text: string) => {
-    notify(platform, learnerId, { type: 'tutor.delta', clientId, text, offset });
-    offset += text.length;
-  };
-}
 
 export const tutorRouter = router({
   start: learnerCall.input(startSessionSchema).mutation(async ({ ctx, input }) => {
@@ -35,6 +28,14 @@ export const tutorRouter = router({
   hints: learnerCall.input(inSessionSchema).mutation(async ({ ctx, input }) => ({
     hints: await hintsFor(ctx.platform, ctx.learner, input.sessionId),
   })),
+
+  translation: learnerCall
+    .input(aboutLineSchema)
+    .mutation(({ ctx, input }) => translationOf(ctx.platform, ctx.learner, input.lineId)),
+
+  reading: learnerCall
+    .input(aboutLineSchema)
+    .mutation(({ ctx, input }) => readingOf(ctx.platform, ctx.learner, input.lineId)),
 
   explainIn: learnerCall
     .input(explainInSchema)

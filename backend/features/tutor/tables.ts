@@ -13,8 +13,9 @@ import {
 
 import { cefrLevel, instant, langCode } from '@/backend/db/columns';
 import { learnerRef } from '@/backend/features/accounts/tables';
-import { INPUT_MODES, SESSION_KINDS, type Hint } from '@/schemas/tutor';
 import { CORRECTION_CATEGORIES } from '@/schemas/corrections';
+import type { LineHelp } from '@/schemas/lineHelp';
+import { INPUT_MODES, SESSION_KINDS, type Hint } from '@/schemas/tutor';
 
 export const sessionKind = pgEnum('session_kind', SESSION_KINDS);
 export const messageRole = pgEnum('message_role', ['user', 'tutor']);
@@ -34,6 +35,7 @@ export const aiSessions = pgTable(
     lessonModuleId: uuid(),
     /** Waits here until the first turn stores it as a message, under the session's own id. */
     opener: text(),
+    openerHelp: jsonb().$type<LineHelp>(),
     latestHints: jsonb().$type<{ lineId: string; hints: Hint[] }>(),
     startedAt: instant().notNull(),
     lastActiveAt: instant().notNull(),
@@ -76,6 +78,7 @@ export const aiMessages = pgTable(
     text: text().notNull(),
     /** Stays empty: a line is spoken afresh when it is replayed. */
     audioUrl: text(),
+    help: jsonb().$type<LineHelp>(),
     createdAt: instant().notNull(),
     // The rest is set on the learner's lines only.
     clientId: text(),
@@ -83,6 +86,7 @@ export const aiMessages = pgTable(
     reasonLang: langCode(),
     checked: boolean(),
     howToSay: text(),
+    task: text(),
   },
   (table) => [
     uniqueIndex('ai_messages_in_order').on(table.sessionId, table.turn, table.role),
@@ -105,6 +109,7 @@ export const corrections = pgTable(
     corrected: text().notNull(),
     reason: text().notNull(),
     category: correctionCategory().notNull(),
+    dismissed: boolean().notNull().default(false),
   },
   (table) => [uniqueIndex('corrections_in_order').on(table.messageId, table.position)]
 );

@@ -6,7 +6,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { forgetTranscript } from '@/modules/tutor';
 import type { HistoryPageRequest, SessionSummary } from '@/schemas/history';
 import type { Page } from '@/schemas/paging';
-import { queryClient, trpc } from '@/state/server';
+import { api, queryClient, trpc } from '@/state/server';
 
 export type HistoryFilter = Pick<HistoryPageRequest, 'lang' | 'kind'>;
 type SessionPages = InfiniteData<Page<SessionSummary>>;
@@ -38,16 +38,16 @@ function without(id: string, list: SessionPages): SessionPages {
 }
 
 /** Also removes the session from the device, where it was kept for reading offline. */
-export function useDeleteSession() {
-  return useMutation(
-    trpc.history.delete.mutationOptions({
-      onSuccess(_nothing, { id }) {
-        forgetTranscript(id);
-        queryClient.setQueriesData<SessionPages>(
-          trpc.history.list.pathFilter(),
-          (list) => list && without(id, list)
-        );
-      },
-    })
-  );
+export function useDeleteSession(id: string) {
+  return useMutation({
+    mutationFn: () => api.history.delete.mutate({ id }),
+    onSuccess() {
+      forgetTranscript(id);
+      queryClient.removeQueries(trpc.lessons.get.pathFilter());
+      queryClient.setQueriesData<SessionPages>(
+        trpc.history.list.pathFilter(),
+        (list) => list && without(id, list)
+      );
+    },
+  });
 }

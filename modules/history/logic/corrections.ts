@@ -1,13 +1,15 @@
 import type { LangCode } from '@/domain/languages';
-import type { SavedCorrection, TranscriptLine } from '@/schemas/tutor';
+import type { InputMode, SavedCorrection, TranscriptLine } from '@/schemas/tutor';
 
 export interface ListedCorrection extends SavedCorrection {
   reasonLang: LangCode;
+  inputMode: InputMode;
 }
 
 export function correctionsIn(lines: TranscriptLine[]): ListedCorrection[] {
   return lines.flatMap((line) => {
     if (line.role === 'tutor') return [];
-    return line.corrections.map((card) => ({ ...card, reasonLang: line.reasonLang }));
+    const { reasonLang, inputMode } = line;
+    return line.corrections.map((card) => ({ ...card, reasonLang, inputMode }));
   });
 }

@@ -3,11 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CorrectionCard } from '@/components/CorrectionCard';
-import { SayButton } from '@/components/SayButton';
 import { EmptyState } from '@/components/ScreenStates';
 import { SegmentedSwitch } from '@/components/SegmentedSwitch';
 import { space } from '@/config/theme';
+import { WrenCorrection } from '@/modules/review';
 import { TranscriptRow } from '@/modules/tutor';
 import type { Transcript } from '@/schemas/tutor';
 
@@ -21,6 +20,7 @@ export function SessionContents({ transcript }: { transcript: Transcript }) {
   const { messages, lang } = transcript;
   const { t } = useTranslation('history');
   const corrections = useMemo(() => correctionsIn(messages), [messages]);
+  const counted = corrections.filter(({ dismissed }) => !dismissed);
   const [part, setPart] = useState<Part>('transcript');
 
   const noCorrections = (
@@ -35,7 +35,7 @@ export function SessionContents({ transcript }: { transcript: Transcript }) {
   return (
     <>
       <View style={styles.head}>
-        <SessionFacts session={transcript} correctionCount={corrections.length} />
+        <SessionFacts session={transcript} correctionCount={counted.length} />
         <SegmentedSwitch
           label={t('detail.show')}
           choices={PARTS.map((value) => ({ value, label: t(`detail.${value}`) }))}
@@ -46,13 +46,13 @@ export function SessionContents({ transcript }: { transcript: Transcript }) {
       {part === 'transcript' && (
         <Rows
           items={messages}
-          draw={(line) => <TranscriptRow line={line} lang={lang} Actions={SayButton} />}
+          draw={(line) => <TranscriptRow showsTask line={line} lang={lang} />}
         />
       )}
       {part === 'corrections' && (
         <Rows
           items={corrections}
-          draw={(card) => <CorrectionCard lang={lang} {...card} />}
+          draw={(card) => <WrenCorrection lang={lang} {...card} />}
           empty={noCorrections}
         />
       )}

@@ -19,7 +19,7 @@ const explainLangs = storedValue(
   {}
 );
 
-function rememberedExplainLang(lang: LangCode): LangCode | null | undefined {
+export function rememberedExplainLang(lang: LangCode): LangCode | null | undefined {
   const chosen = explainLangs.get()[lang];
   const account = useSession.getState();
   const spokenLangs = account.status === 'signedIn' ? account.profile.spokenLangs : [];

@@ -20,7 +20,7 @@ export type Sending = { send: (text: string) => void } & (
   | { status: 'failed'; error: unknown }
 );
 
-const isOutOfCredit = (error: unknown) => isRefusal(error, 'billing:refusals.noCredit');
+export const isOutOfCredit = (error: unknown) => isRefusal(error, 'billing:refusals.noCredit');
 const isUnreachable = (error: unknown) => toFailure(error).kind === 'unreachable';
 
 function useDelivery(sessionId: string) {

@@ -2,11 +2,11 @@ import * as z from 'zod';
 
 import { ModelError, type TutorModel } from '@/backend/ports/tutorModel';
 import { isSameAnswer } from '@/domain/answers';
-import type { LangCode } from '@/domain/languages';
+import type { Hint } from '@/schemas/tutor';
 
 import { askForJson } from './askForJson';
 import { fitHistory } from './context';
-import { describeLearner, type HistoryLine, type LearnerContext } from './learner';
+import { describeLearner, meaningLang, type HistoryLine, type LearnerContext } from './learner';
 import { toPlainText } from './plainText';
 
 const MAX_HINTS = 3;
@@ -14,7 +14,6 @@ const MAX_HINTS_TOKENS = 500;
 
 const hintSchema = z.object({ text: z.string(), meaning: z.string() });
 const hintsSchema = z.object({ hints: z.array(hintSchema) });
-export type Hint = z.infer<typeof hintSchema>;
 
 interface HintsOptions {
   learner: LearnerContext;
@@ -51,9 +50,4 @@ function hintsPrompt({ learner, history }: HintsOptions) {
     answerSchema: hintsSchema,
     maxTokens: MAX_HINTS_TOKENS,
   }));
-}
-
-// A meaning in the hint's own language would only repeat it, even with bilingual mode off.
-function meaningLang({ lang, explainLang, knownLangs }: LearnerContext): LangCode {
-  return explainLang ?? knownLangs.find((known) => known !== lang) ?? lang;
 }

@@ -12,6 +12,11 @@ export const ENGLISH_NAMES = {
   ja: 'Japanese',
 } as const satisfies Record<LangCode, string>;
 
+export interface PastMistake {
+  original: string;
+  corrected: string;
+}
+
 export interface LearnerContext {
   lang: LangCode;
   level: Level;
@@ -22,6 +27,8 @@ export interface LearnerContext {
   inputMode: 'typed' | 'spoken';
   /** A scene for Wren to play, such as "at the doctor". */
   situation?: string | null;
+  /** Left out when there are none. */
+  stubbornMistakes?: readonly PastMistake[];
 }
 
 export interface HistoryLine {
@@ -37,5 +44,15 @@ export function describeLearner(learner: LearnerContext) {
     knows: learner.knownLangs.map((lang) => ENGLISH_NAMES[lang]),
     interests: learner.interests,
     situation: learner.situation ?? undefined,
+    stubbornMistakes: learner.stubbornMistakes,
   };
+}
+
+/** A meaning in a line's own language would only repeat it, even with bilingual mode off. */
+export function meaningLang({
+  lang,
+  explainLang,
+  knownLangs,
+}: Pick<LearnerContext, 'lang' | 'explainLang' | 'knownLangs'>): LangCode {
+  return explainLang ?? knownLangs.find((known) => known !== lang) ?? lang;
 }

@@ -1,6 +1,6 @@
 import type { LangCode } from '@/domain/languages';
 
-import { ENGLISH_NAMES, type LearnerContext } from './learner';
+import { describeLearner, ENGLISH_NAMES, type LearnerContext } from './learner';
 
 interface Exchange {
   text: string;
@@ -8,6 +8,7 @@ interface Exchange {
 }
 
 interface Example extends Exchange {
+  kind: keyof typeof TASKS;
   writtenIn: LangCode;
   corrected: string;
   reason: string;
@@ -110,24 +111,54 @@ const EXAMPLES: Record<LangCode, ExampleSet> = {
   },
 };
 
+const TASKS = {
+  shared: { task: 'Say which pet you have.', doesTask: true },
+  right: { task: 'Ask what time it is.', doesTask: false },
+  wrong: { task: 'Talk about something that you bought.', doesTask: true },
+};
+const AFTER_FIRST_EXCLAMATION = /(?<=[!！]).*/;
+
+export function turnExamples(learner: LearnerContext) {
+  return chooseExamples(learner).map((example) => toMessages(example, learner));
+}
+
+/** The same texts as answers to a lesson's tasks, where the next step asks the next question. */
+export function lessonExamples(learner: LearnerContext) {
+  return chooseExamples(learner).map((example) => {
+    const { task, doesTask } = TASKS[example.kind];
+    const { input, answer } = toMessages(example, learner);
+    const { reply, ...feedback } = answer;
+    const reaction = reply.replace(AFTER_FIRST_EXCLAMATION, '');
+    return { input: { task, ...input }, answer: { reply: reaction, doesTask, ...feedback } };
+  });
+}
+
 /** A text in a known language, a good one and a faulty one, each with the answer that we want. */
-export function turnExamples({ lang, explainLang, knownLangs }: LearnerContext) {
+function chooseExamples({ lang, explainLang, knownLangs }: LearnerContext): Example[] {
   const reasonLang = explainLang ?? lang;
   const { wrong, right, shared } = EXAMPLES[lang];
   const examples: Example[] = [
-    { ...right, writtenIn: lang, corrected: right.text, reason: '' },
-    { ...wrong, writtenIn: lang, reason: EXAMPLES[reasonLang].reason },
+    { ...right, kind: 'right', writtenIn: lang, corrected: right.text, reason: '' },
+    { ...wrong, kind: 'wrong', writtenIn: lang, reason: EXAMPLES[reasonLang].reason },
   ];
   const knownLang = knownLangs.find((known) => known !== lang);
   if (knownLang) {
     const { text } = EXAMPLES[knownLang].shared;
-    examples.unshift({ ...shared, text, writtenIn: knownLang, corrected: shared.text, reason: '' });
+    examples.unshift({
+      ...shared,
+      kind: 'shared',
+      text,
+      writtenIn: knownLang,
+      corrected: shared.text,
+      reason: '',
+    });
   }
-  return examples.map((example) => toMessages(example, reasonLang));
+  return examples;
 }
 
-function toMessages({ text, reply, writtenIn, corrected, reason }: Example, reasonLang: LangCode) {
-  const explainIn = ENGLISH_NAMES[reasonLang];
+function toMessages(example: Example, learner: LearnerContext) {
+  const { text, reply, writtenIn, corrected, reason } = example;
+  const { explainIn } = describeLearner(learner);
   const category = reason ? 'grammar' : 'other';
   const corrections = [{ original: text, corrected, explainIn, reason, category }];
   return { input: { text }, answer: { reply, writtenIn: ENGLISH_NAMES[writtenIn], corrections } };

@@ -18,11 +18,14 @@ export interface TutorTurn {
   checked: boolean;
   /** The learner's text in the target language, when they wrote it in another. */
   howToSay: string | null;
+  /** Whether the text does the job that a lesson set, whatever its mistakes. */
+  doesTask?: boolean;
 }
 
 // Looser than what is asked for, because not every server holds a model to the schema.
 const givenTurnSchema = z.object({
   reply: z.string(),
+  doesTask: z.boolean().optional().catch(undefined),
   writtenIn: z.enum(ENGLISH_NAMES).nullable().catch(null),
   corrections: z.array(
     correctionSchema.extend({ category: correctionSchema.shape.category.catch('other') })
@@ -44,7 +47,8 @@ function toCheckedTurn(given: GivenTurn, input: TurnInput): TutorTurn {
   const { text, learner } = input;
   const howToSay = readHowToSay(given, input);
   const corrections = howToSay ? [] : selectCards(given.corrections, text, learner.inputMode);
-  return { reply: toPlainText(given.reply), corrections, checked: true, howToSay };
+  const { reply, doesTask } = given;
+  return { reply: toPlainText(reply), corrections, checked: true, howToSay, doesTask };
 }
 
 // The "correction" of a sentence in another language is its translation.

@@ -4,7 +4,7 @@ import { isAtMost } from '@/domain/levels';
 import type { Course, Profile } from '@/schemas/accounts';
 import type { InputMode } from '@/schemas/tutor';
 
-import type { LearnerContext } from '../model';
+import type { LearnerContext, PastMistake } from '../model';
 import type { Session } from './store';
 
 export const IDLE_CLOSE_MS = 30 * MINUTE_MS;
@@ -18,9 +18,20 @@ export function defaultExplainLang(spokenLangs: LangCode[], course: Course): Lan
 export function contextOf(
   learner: Profile,
   session: Session,
-  inputMode: InputMode
+  inputMode: InputMode,
+  recalled: PastMistake[] = []
 ): LearnerContext {
   const { lang, level, explainLang, situation } = session;
   const { interests, spokenLangs: knownLangs } = learner;
-  return { lang, level, explainLang, situation, interests, knownLangs, inputMode };
+  const stubbornMistakes = recalled.length > 0 ? recalled : undefined;
+  return {
+    lang,
+    level,
+    explainLang,
+    situation,
+    interests,
+    knownLangs,
+    inputMode,
+    stubbornMistakes,
+  };
 }

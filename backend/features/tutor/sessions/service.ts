@@ -13,7 +13,7 @@ import {
 } from '@/backend/platform';
 import { HOUR_MS, MINUTE_MS } from '@/domain/durations';
 import type { LangCode } from '@/domain/languages';
-import type { Profile } from '@/schemas/accounts';
+import type { Course, Profile } from '@/schemas/accounts';
 import type { SessionKind } from '@/schemas/tutor';
 
 import { sessionClosed } from '../hooks';
@@ -29,6 +29,7 @@ interface SessionRequest {
   lang: LangCode;
   explainLang?: LangCode | null;
   situation?: string;
+  lessonModuleId?: string;
   resume?: boolean;
 }
 
@@ -36,11 +37,11 @@ interface SessionRequest {
 export async function startSession(
   platform: Platform,
   learner: Profile,
-  { kind, lang, explainLang, situation, resume }: SessionRequest
+  { kind, lang, explainLang, situation, lessonModuleId, resume }: SessionRequest
 ): Promise<Session> {
   const { db, clock } = platform;
   const course = requireCourse(learner, lang);
-  requireSpoken(learner, explainLang);
+  const chosenExplainLang = chooseExplainLang(learner, course, explainLang);
   const now = clock.now();
   const wanted = { ...course, userId: learner.id, kind, situation: situation ?? null };
 
@@ -53,12 +54,22 @@ export async function startSession(
   return store.insertSession(db, {
     ...wanted,
     id,
-    explainLang:
-      explainLang === undefined ? defaultExplainLang(learner.spokenLangs, course) : explainLang,
-    opener: chooseOpener({ ...wanted, interests: learner.interests }, id),
+    explainLang: chosenExplainLang,
+    lessonModuleId,
+    opener: lessonModuleId ? null : chooseOpener({ ...wanted, interests: learner.interests }, id),
     startedAt: now,
     lastActiveAt: now,
   });
+}
+
+/** What the learner asked for or, if they left it open, the default for their level. */
+export function chooseExplainLang(
+  learner: Profile,
+  course: Course,
+  asked: LangCode | null | undefined
+): LangCode | null {
+  requireSpoken(learner, asked);
+  return asked === undefined ? defaultExplainLang(learner.spokenLangs, course) : asked;
 }
 
 function requireSpoken({ spokenLangs }: Profile, explainLang?: LangCode | null): void {

@@ -1,8 +1,9 @@
+import { addToTallies } from '@/backend/features/progress';
 import type { Platform } from '@/backend/platform';
 import type { Transcript, TranscriptLine, TutorLine } from '@/schemas/tutor';
 
 import { findSessionsOf, toAiSession, type Session } from '../sessions/store';
-import { findLinesOf, findTurns } from './store';
+import { findLinesOf, findTurns, markDismissed } from './store';
 
 /** More than this would rarely fit the model's context. */
 const REMEMBERED_TURNS = 20;
@@ -42,4 +43,14 @@ export async function exportTranscripts(
     transcripts.get(sessionId)?.messages.push(line);
   }
   return [...transcripts.values()];
+}
+
+/** The corrections, which must be the learner's, stay in their transcripts and stop counting. */
+export async function dismissCorrections(
+  tx: Platform,
+  learnerId: string,
+  ids: string[]
+): Promise<void> {
+  const count = await markDismissed(tx.db, ids);
+  await addToTallies(tx, learnerId, { corrections: -count });
 }

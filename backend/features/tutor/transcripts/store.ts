@@ -27,12 +27,12 @@ const correctionsOfMessage = sql<SavedCorrection[]>`(
 type MessageRow = typeof aiMessages.$inferSelect & { corrections: SavedCorrection[] };
 
 function toLine(row: MessageRow): TranscriptLine {
-  const { id, text, clientId, inputMode, reasonLang, howToSay } = row;
+  const { id, text, clientId, inputMode, reasonLang, howToSay, task } = row;
   const line = { id, text, createdAt: row.createdAt.toISOString() };
   if (!clientId || !inputMode || !reasonLang) return { ...line, role: 'tutor' };
 
   const feedback = { corrections: row.corrections, checked: row.checked === true, howToSay };
-  return { ...line, ...feedback, role: 'user', clientId, inputMode, reasonLang };
+  return { ...line, ...feedback, role: 'user', clientId, inputMode, reasonLang, task };
 }
 
 async function findLines(db: Database, where: SQL | undefined): Promise<PlacedLine[]> {
@@ -40,7 +40,7 @@ async function findLines(db: Database, where: SQL | undefined): Promise<PlacedLi
     .select({ ...getTableColumns(aiMessages), corrections: correctionsOfMessage })
     .from(aiMessages)
     .where(where)
-    .orderBy(aiMessages.turn, aiMessages.role);
+    .orderBy(aiMessages.sessionId, aiMessages.turn, aiMessages.role);
   return rows.map((row) => ({ sessionId: row.sessionId, turn: row.turn, line: toLine(row) }));
 }
 
@@ -73,6 +73,21 @@ export async function findSentTurn(
     .where(and(inSession, eq(aiMessages.clientId, clientId)));
 
   const [sent, reply] = await findLines(db, and(inSession, eq(aiMessages.turn, turn)));
+  return toSavedTurn(sent, reply);
+}
+
+/** The turns that hold these lines of a learner's, in no particular order. */
+export async function findTurnsBegunBy(db: Database, lineIds: string[]): Promise<SavedTurn[]> {
+  const { sessionId, turn } = aiMessages;
+  const places = db
+    .select({ sessionId, turn })
+    .from(aiMessages)
+    .where(inArray(aiMessages.id, lineIds));
+  const lines = await findLines(db, sql`(${sessionId}, ${turn}) in ${places}`);
+  return lines.flatMap((sent, index) => toSavedTurn(sent, lines[index + 1]) ?? []);
+}
+
+function toSavedTurn(sent?: PlacedLine, reply?: PlacedLine): SavedTurn | undefined {
   if (sent?.line.role !== 'user' || reply?.line.role !== 'tutor') return undefined;
   return { number: sent.turn, learnerLine: sent.line, tutorLine: reply.line };
 }
@@ -98,4 +113,14 @@ export async function deleteTurn(db: Database, sessionId: string, turn: number):
   await db
     .delete(aiMessages)
     .where(and(eq(aiMessages.sessionId, sessionId), eq(aiMessages.turn, turn)));
+}
+
+/** Gives how many were not dismissed before. */
+export async function markDismissed(db: Database, correctionIds: string[]): Promise<number> {
+  const marked = await db
+    .update(corrections)
+    .set({ dismissed: true })
+    .where(and(inArray(corrections.id, correctionIds), eq(corrections.dismissed, false)))
+    .returning({ id: corrections.id });
+  return marked.length;
 }

@@ -1,7 +1,9 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 
-import type { InputMode, Turn } from '@/schemas/tutor';
+import type { Platform } from '@/backend/platform';
+import type { InputMode, LearnerLine, Turn } from '@/schemas/tutor';
 
+import type { TutorTurn } from '../model';
 import type { SavedTurn } from '../transcripts/store';
 
 /** Bounds a transcript, which is always read whole. */
@@ -19,6 +21,12 @@ export interface TurnRequest {
   mayReplace?: boolean;
   /** For asking ahead, while the learner may yet go on: the turn is saved only after this. */
   confirmed?: Promise<void>;
+  /** In a lesson, what the text is meant to do. Wren then also judges whether it does. */
+  task?: string;
+  /** Wren's answer, where it is known without the model. */
+  readyAnswer?: TutorTurn;
+  /** Runs in the transaction that saves the turn. */
+  onSaved?: (tx: Platform, line: LearnerLine, answer: TutorTurn) => Promise<void>;
   onDelta?: (text: string) => void;
   signal?: AbortSignal;
 }

@@ -4,6 +4,7 @@ import { addToTallies, recordPractice } from '@/backend/features/progress';
 import { inTransaction, type Platform } from '@/backend/platform';
 import type { Profile } from '@/schemas/accounts';
 
+import { lineSaved } from '../hooks';
 import type { TutorTurn } from '../model';
 import { lockSession, updateSession, type Session } from '../sessions/store';
 import { unsavedLinesOf } from '../transcripts/service';
@@ -37,7 +38,13 @@ export function saveTurn(
 
     if (turn.replaced) await deleteTurn(tx.db, session.id, number);
     await storeLines(tx, session, saved);
+    await lineSaved.call(tx, {
+      learner: turn.learner,
+      lang: session.lang,
+      line: saved.learnerLine,
+    });
     await updateSession(tx.db, session, { messageCount, opener: null, lastActiveAt: now });
+    await turn.request.onSaved?.(tx, saved.learnerLine, answer);
     await countProgress(tx, { ...turn, session }, saved);
     return saved;
   });
@@ -58,9 +65,10 @@ function toLines(
       clientId: request.clientId,
       inputMode: request.inputMode,
       reasonLang: session.explainLang ?? session.lang,
-      corrections: corrections.map((card) => ({ ...card, id: randomUUID() })),
+      corrections: corrections.map((card) => ({ ...card, id: randomUUID(), dismissed: false })),
       checked,
       howToSay,
+      task: request.task ?? null,
     },
     tutorLine: { id: randomUUID(), role: 'tutor', text: reply, createdAt },
   };

@@ -6,6 +6,7 @@ import type { Profile } from '@/schemas/accounts';
 import type { Turn } from '@/schemas/tutor';
 
 import { withClaim } from '../claims/service';
+import { recallingMistakes } from '../hooks';
 import { askForTurn, type TutorTurn } from '../model';
 import { refusingModelErrors } from '../modelRefusal';
 import { contextOf } from '../sessions/rules';
@@ -71,14 +72,20 @@ async function answerForOneMessage(
 
 async function askWren(platform: Platform, turn: TurnInProgress): Promise<TutorTurn> {
   const { learner, session, request, replaced } = turn;
-  const { text, inputMode, onDelta, signal } = request;
+  const { text, inputMode, task, readyAnswer, onDelta, signal } = request;
+  if (readyAnswer) return readyAnswer;
+
   const replacedIds = [replaced?.learnerLine.id, replaced?.tutorLine.id];
-  const lines = await recentLines(platform, session);
+  const [lines, recalled] = await Promise.all([
+    recentLines(platform, session),
+    session.kind === 'lesson' ? [] : recallingMistakes.call(platform, session),
+  ]);
 
   const asking = askForTurn(platform.tutorModel, {
-    learner: contextOf(learner, session, inputMode),
+    learner: contextOf(learner, session, inputMode, recalled.flat()),
     history: lines.filter(({ id }) => !replacedIds.includes(id)),
     text,
+    task,
     onDelta,
     signal,
   });

@@ -1,15 +1,12 @@
 import { useCallback, useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { Bubble } from '@/components/Bubble';
 import { MessageList } from '@/components/MessageList';
-import { SayButton } from '@/components/SayButton';
 import type { Transcript, TranscriptLine } from '@/schemas/tutor';
-import { useConnectivity } from '@/state/connectivity';
 
 import type { Outgoing } from '../../data/outgoing';
-import { useReplyStore, type ReplyStore } from '../../data/useReplyStore';
-import { GrowingBubble } from '../transcript/GrowingBubble';
+import { useReplyStore } from '../../data/useReplyStore';
+import { AwaitedReply } from '../transcript/AwaitedReply';
 import { TranscriptRow } from '../transcript/TranscriptRow';
 import { ChatIntro } from './ChatIntro';
 
@@ -55,7 +52,7 @@ export function ChatLines({ transcript, unanswered: message }: ChatLinesProps) {
         case 'awaited':
           return <AwaitedReply to={row.message} replies={replies} />;
         default:
-          return <TranscriptRow line={row} lang={lang} Actions={SayButton} />;
+          return <TranscriptRow line={row} lang={lang} />;
       }
     },
     [lang, replies]
@@ -70,10 +67,4 @@ export function ChatLines({ transcript, unanswered: message }: ChatLinesProps) {
       header={<ChatIntro situation={situation} />}
     />
   );
-}
-
-function AwaitedReply({ to, replies }: { to: Outgoing; replies: ReplyStore }) {
-  const text = useStore(replies, (reply) => (reply.clientId === to.clientId ? reply.text : ''));
-  if (useConnectivity() === 'offline' && text === '') return null;
-  return <GrowingBubble text={text} lang={to.lang} />;
 }

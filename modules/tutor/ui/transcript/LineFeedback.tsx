@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { CorrectionCard } from '@/components/CorrectionCard';
-import { IconTile } from '@/components/IconTile';
 import { Tag } from '@/components/Tag';
-import { Text } from '@/components/Text';
-import { space } from '@/config/theme';
-import type { LangCode } from '@/domain/languages';
+import { WrenCorrection } from '@/modules/review';
 import type { LearnerLine } from '@/schemas/tutor';
 
+import type { LineOfWren } from '../lineHelp/LineTools';
+import { PhraseCard } from '../lineHelp/PhraseCard';
+
+interface LineFeedbackProps extends Pick<LineOfWren, 'lang' | 'onConsult'> {
+  line: LearnerLine;
+}
+
 /** What Wren made of one line of the learner's. */
-export function LineFeedback({ line, lang }: { line: LearnerLine; lang: LangCode }) {
+export function LineFeedback({ line, lang, onConsult }: LineFeedbackProps) {
   const { t } = useTranslation('tutor');
   return (
     <>
@@ -20,33 +22,27 @@ export function LineFeedback({ line, lang }: { line: LearnerLine; lang: LangCode
           <Tag tone="warning" icon="help-circle-outline" label={t('feedback.notChecked')} />
         </View>
       )}
-      {line.howToSay !== null && <HowToSay text={line.howToSay} lang={lang} />}
-      {line.corrections.map(({ id, ...card }) => (
-        <CorrectionCard key={id} lang={lang} reasonLang={line.reasonLang} {...card} />
+      {line.howToSay !== null && (
+        <PhraseCard
+          key={line.id}
+          title={t('feedback.howToSay')}
+          lineId={line.id}
+          text={line.howToSay}
+          lang={lang}
+          onConsult={onConsult}
+        />
+      )}
+      {line.corrections.map((card) => (
+        <WrenCorrection
+          key={card.id}
+          inputMode={line.inputMode}
+          lang={lang}
+          reasonLang={line.reasonLang}
+          {...card}
+        />
       ))}
     </>
   );
 }
 
-function HowToSay({ text, lang }: { text: string; lang: LangCode }) {
-  const { t } = useTranslation('tutor');
-  return (
-    <Card role="group" aria-label={t('feedback.howToSay')} style={styles.howToSay}>
-      <IconTile icon="language-outline" tone="info" size={40} />
-      <View style={styles.words}>
-        <Text variant="caption" weight="medium" tone="quiet">
-          {t('feedback.howToSay')}
-        </Text>
-        <Text selectable weight="semibold" tone="heading" lang={lang}>
-          {text}
-        </Text>
-      </View>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  unchecked: { alignSelf: 'flex-end' },
-  howToSay: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ unchecked: { alignSelf: 'flex-end' } });

@@ -14,7 +14,7 @@ import { ja } from './ja';
 import type { Openers } from './types';
 import { zh } from './zh';
 
-const OPENERS: Record<LangCode, Openers> = { en, es, hi, de, zh, fr, ja };
+export const OPENERS: Record<LangCode, Openers> = { en, es, hi, de, zh, fr, ja };
 const BANDS: Record<Level, 0 | 1 | 2> = { A1: 0, A2: 0, B1: 1, B2: 1, C1: 2, C2: 2 };
 
 type Audience = Pick<LearnerContext, 'lang' | 'level' | 'interests' | 'situation'>;
