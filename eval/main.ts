@@ -8,14 +8,13 @@ import { SECOND_MS } from '@/domain/durations';
 
 import { reportCorrections } from './corrections/report';
 import { readSentences } from './corrections/sentences';
-
-const USAGE = 'Usage: npm run eval -- [--parallel N] [--stall-seconds N] [--verbose] FILE...';
+import { reportModules } from './modules/report';
 
 const settingsSchema = z.object({
   TUTOR_URL: z.url('Set TUTOR_URL to an OpenAI-compatible address that ends in /v1'),
   TUTOR_MODEL: z.string('Set TUTOR_MODEL to the name of the model').min(1),
   TUTOR_API_KEY: z.string().optional(),
-  files: z.array(z.string()).min(1, USAGE),
+  files: z.array(z.string()),
   parallel: z.coerce.number().int().positive().default(1),
   'stall-seconds': z.coerce.number().positive().optional(),
   verbose: z.boolean().default(false),
@@ -48,7 +47,8 @@ async function main(): Promise<void> {
   const run = { model, parallel, verbose };
 
   console.log(`Model: ${env.TUTOR_MODEL}, ${parallel} at a time\n`);
-  console.log(await reportCorrections(run, sentences));
+  if (files.length > 0) console.log(`${await reportCorrections(run, sentences)}\n`);
+  console.log(await reportModules(run));
 }
 
 main().catch((error: unknown) => {

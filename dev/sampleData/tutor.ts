@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 
-import { createOpenAiTutorModel } from '@/backend/adapters/openAiTutorModel';
 import { spendSeconds } from '@/backend/features/billing';
 import { recordPractice } from '@/backend/features/progress';
 import {
@@ -18,8 +17,8 @@ import { SECOND_MS } from '@/domain/durations';
 import type { Profile } from '@/schemas/accounts';
 
 import { createStoppedClock } from '../stand-ins/clock';
-import { startStandInTutor } from '../stand-ins/tutor';
 import { LEARNER_LINES } from './learnerLines';
+import { withStandInTutor } from './standInTutor';
 
 const DAYS_AGO = [19, 18, 16, 15, 13, 11, 10, 8, 6, 5, 4, 3, 2, 1];
 const SECONDS_PER_TURN = 47;
@@ -28,15 +27,14 @@ const TYPED = { inputMode: 'typed', paidWith: 'message' } as const;
 const SPOKEN = { inputMode: 'spoken', paidWith: 'seconds' } as const;
 
 /** Real turns, on a clock that is set back, so that usage and progress agree with History. */
-export async function addSampleSessions(platform: Platform, learners: Profile[]): Promise<void> {
-  const standIn = await startStandInTutor();
-  const { clock } = platform;
-  const tutorModel = createOpenAiTutorModel({ url: standIn.url, model: 'stand-in', clock });
+export function addSampleSessions(platform: Platform, learners: Profile[]): Promise<void> {
+  return withStandInTutor(platform, (present) =>
+    Promise.all(learners.map((learner) => practiseForWeeks(present, learner)))
+  );
+}
 
-  async function practiseForWeeks(learner: Profile): Promise<void> {
-    for (const daysAgo of DAYS_AGO) await practise({ ...platform, tutorModel }, learner, daysAgo);
-  }
-  await Promise.all(learners.map(practiseForWeeks)).finally(() => standIn.close());
+async function practiseForWeeks(present: Platform, learner: Profile): Promise<void> {
+  for (const daysAgo of DAYS_AGO) await practise(present, learner, daysAgo);
 }
 
 function planFor({ learning, activeLang }: Profile, daysAgo: number) {

@@ -147,3 +147,23 @@ export const CANNOT_TRANSLATE: Phrase = {
   fr: "Je ne suis qu'une doublure : il me faut un vrai modèle pour traduire cela.",
   ja: '私は代役なので、それを訳すには本物のモデルが必要です。',
 };
+
+export const ONLY_STARTERS: Phrase = {
+  en: 'The stand-in tutor knows only the eight everyday situations. Others need a real model.',
+  es: 'El tutor sustituto solo conoce las ocho situaciones cotidianas. Las demás necesitan un modelo real.',
+  hi: 'नमूना शिक्षक सिर्फ़ आठ रोज़मर्रा की स्थितियाँ जानता है। बाकी के लिए असली मॉडल चाहिए।',
+  de: 'Der Ersatz-Tutor kennt nur die acht Alltagssituationen. Andere brauchen ein echtes Modell.',
+  zh: '替身老师只会八个日常场景，其他场景需要真正的模型。',
+  fr: 'La doublure ne connaît que les huit situations courantes. Les autres demandent un vrai modèle.',
+  ja: '代役の先生は八つの日常の場面しか知りません。ほかの場面には本物のモデルが必要です。',
+};
+
+export const ONCE_MORE: Phrase = {
+  en: "Let's try that once more.",
+  es: 'Vamos a intentarlo otra vez.',
+  hi: 'एक बार फिर कोशिश कीजिए।',
+  de: 'Versuchen wir es noch einmal.',
+  zh: '我们再试一次吧。',
+  fr: 'Essayons encore une fois.',
+  ja: 'もう一度やってみましょう。',
+};

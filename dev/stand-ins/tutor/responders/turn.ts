@@ -7,17 +7,12 @@ import type { Correction } from '@/schemas/corrections';
 
 import { guessLanguage, joinSentences } from '../languages';
 import { findMistakes } from '../mistakes';
-import { ANSWERS_TO_ANYTHING, CANNOT_TRANSLATE, EVERYDAY_PHRASES, REACTIONS } from '../phrases';
+import { PHRASEBOOK } from '../phrasebook';
+import { CANNOT_TRANSLATE, REACTIONS } from '../phrases';
 import { TOPICS } from '../topics';
 import { conversationInputSchema } from './conversation';
 
 const inputSchema = conversationInputSchema.extend({ text: z.string() });
-
-const PHRASEBOOK = [
-  ...EVERYDAY_PHRASES,
-  ...ANSWERS_TO_ANYTHING,
-  ...TOPICS.flatMap(({ question, answers }) => [question, ...answers]),
-];
 
 export function respondToTurn(input: unknown) {
   const { language, explainIn, knows, conversation, text } = inputSchema.parse(input);
