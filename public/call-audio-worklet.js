@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
 // Runs on the browser's audio thread for lib/adapters/callAudio.web.ts. It is a file of its own
 // because the Content-Security-Policy allows no script from a blob.
 

@@ -7,7 +7,7 @@ import type {
   Samples,
 } from '@/lib/ports/callAudio';
 
-export interface CallAudioStandIn extends CallAudio {
+interface CallAudioStandIn extends CallAudio {
   /** What the next request for the microphone is told. */
   microphone: MicrophoneAccess;
   /** While set, `open` rejects, as it does during a phone call. */

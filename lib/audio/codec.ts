@@ -57,7 +57,7 @@ function encodeSlice(samples: Samples, start: DataView, scale: number): Slice {
   return { scale, codes, squaredError, predictor };
 }
 
-// Loudness changes slowly, so walking from the last scale takes a quarter of the work of trying all.
+// Loudness changes slowly, so walking from the last scale is much less work than trying them all.
 function encodeAtBestScale(samples: Samples, start: DataView, lastScale: number): Slice {
   let best = encodeSlice(samples, start, lastScale);
   for (const direction of [-1, 1]) {

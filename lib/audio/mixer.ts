@@ -13,7 +13,7 @@ interface Mixer {
   /** The next block of all the voices together. */
   pull(): Samples;
   speakingSeats(): number[];
-  forget(seat: number): void;
+  forget: (seat: number) => void;
   forgetAll(): void;
 }
 

@@ -7,7 +7,7 @@ export const PREDICTOR_BYTES = 16;
 
 /**
  * The codec's guess at the next 16-bit sample: a weighted sum of the last four, whose weights learn
- * as it goes. They are fields, not arrays, because Hermes interprets this 70,000 times a second.
+ * as it goes. They are fields, not arrays, because this is the hottest code that Hermes runs.
  */
 export class Predictor {
   private past0 = 0;

@@ -2,7 +2,7 @@ import type { Samples } from '@/lib/ports/callAudio';
 
 interface SampleQueue {
   size(): number;
-  push(samples: Samples): void;
+  push: (samples: Samples) => void;
   /** The oldest `count` samples, made up with silence if there are fewer. */
   take(count: number): Samples;
 }

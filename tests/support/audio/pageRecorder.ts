@@ -48,7 +48,6 @@ export function installRecorder(): void {
     },
   };
 
-  // eslint-disable-next-line @typescript-eslint/unbound-method -- the proxy hands `this` on
   AudioNode.prototype.connect = new Proxy(AudioNode.prototype.connect, {
     apply(connect, node: AudioNode, args: unknown[]): unknown {
       if (args[0] === node.context.destination && node.context instanceof AudioContext) {

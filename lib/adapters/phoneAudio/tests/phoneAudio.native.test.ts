@@ -17,10 +17,11 @@ const mockAndroid = {
   },
 };
 
-jest.mock('react-native-audio-api', () => require('./mockAudioApi'));
+jest.mock('react-native-audio-api', () => jest.requireActual('./mockAudioApi'));
 jest.mock('expo', () => ({ requireNativeModule: () => mockAndroid }));
 
-const { callAudio } = require('../../callAudio');
+// Loaded late, since it registers its task and asks for the native module at once.
+const { callAudio } = jest.requireActual('../../callAudio');
 
 const isAndroid = Platform.OS === 'android';
 const settle = () => new Promise(setImmediate);
