@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { TabScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { ReviewEntry } from '@/modules/review';
 import { trpc } from '@/state/server';
 
 import { BalanceChip } from './BalanceChip';
@@ -22,9 +23,11 @@ export function HomeScreen() {
     <TabScreen title={t('common:appName')}>
       <TodayHero today={data} />
       {!data && <ErrorNotice error={summary.error} action={retry} />}
+      <ReviewEntry />
       <Section title={t('withWren')} action={data && <BalanceChip {...data.balance} />}>
         <PracticeCard kind="chat" />
         <PracticeCard kind="voice" />
+        <PracticeCard kind="lessons" />
       </Section>
       <Section title={t('withPeople')}>
         <PracticeCard kind="partner" tag={t('free')} />

@@ -7,6 +7,7 @@ import { useOfflineReason } from '@/hooks/useOfflineReason';
 const PRACTICE = {
   chat: { href: '/chat', icon: 'chatbubble-ellipses-outline', tone: 'info' },
   voice: { href: '/voice', icon: 'mic-outline', tone: 'brand' },
+  lessons: { href: '/lessons', icon: 'book-outline', tone: 'warning' },
   partner: { href: '/match', icon: 'person-outline', tone: 'warning' },
   rooms: { href: '/rooms', icon: 'people-outline', tone: 'info' },
 } as const;

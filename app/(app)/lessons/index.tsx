@@ -1,0 +1,1 @@
+export { ModuleListScreen as default } from '@/modules/lessons';

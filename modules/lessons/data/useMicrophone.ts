@@ -1,0 +1,69 @@
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { usePorts } from '@/lib/ports';
+import { stopReciting } from '@/lib/speech/recite';
+import type { ModuleSummary } from '@/schemas/lessons';
+import { api } from '@/state/server';
+
+import { listenForAnswer, type Heard, type Listening, type Setback } from '../logic/spokenAnswer';
+import { placeIn } from './modules';
+import type { Composing } from './useAnswering';
+
+export type MicState =
+  | { status: 'resting'; setback: Setback | null }
+  | { status: 'failed'; error: unknown }
+  | { status: 'opening' }
+  | { status: 'live'; words: string; level: number };
+
+/** The microphone of a step that is being answered. It closes when the step is out of sight. */
+export function useMicrophone(module: ModuleSummary, composing: Composing) {
+  const ports = usePorts();
+  const router = useRouter();
+  const listening = useRef<Listening>(null);
+  const [state, setState] = useState<MicState>({ status: 'resting', setback: null });
+  const isLive = state.status === 'live';
+
+  const interrupt = useCallback(() => listening.current?.interrupt(), []);
+  useFocusEffect(useCallback(() => interrupt, [interrupt]));
+  // Only once it is live: Android counts its own permission prompt as the background.
+  useEffect(() => (isLive ? onBackground(interrupt) : undefined), [isLive, interrupt]);
+
+  function show(change: { words: string } | { level: number }) {
+    setState((current) => (current.status === 'live' ? { ...current, ...change } : current));
+  }
+
+  function deliver({ words, setback }: Heard) {
+    setState({ status: 'resting', setback });
+    if (words) composing.takeSpokenWords(words);
+    if (words && !setback) composing.send(words);
+    if (setback === 'noCredit') router.push('/paywall');
+  }
+
+  function toggle() {
+    if (listening.current) return listening.current.finish();
+
+    stopReciting();
+    setState({ status: 'opening' });
+    listening.current = listenForAnswer(ports, {
+      lang: module.lang,
+      openSession: async () => (await api.lessons.open.mutate(placeIn(module))).sessionId,
+      onLive: () => setState({ status: 'live', words: '', level: 0 }),
+      onWords: (words) => show({ words }),
+      onLevel: (level) => show({ level }),
+    });
+    listening.current.heard
+      .finally(() => (listening.current = null))
+      .then(deliver, (error: unknown) => setState({ status: 'failed', error }));
+  }
+
+  return { state, toggle, interrupt };
+}
+
+function onBackground(listener: () => void) {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') listener();
+  });
+  return () => subscription.remove();
+}
