@@ -6,5 +6,6 @@ export const progressFeature: Feature = { listeners: [exportProgress, eraseProgr
 
 export { addToTallies, badgesToCelebrate } from './badges/service';
 export { markCelebrated } from './badges/store';
+export { dateAt, daysAfter, mondayOf, recentMondays, startOf } from './days/calendar';
 export { recordPractice, standingOf } from './days/service';
 export { progressRouter } from './router';

@@ -6,20 +6,17 @@ import type { PracticeWeek, ProgressSummary } from '@/schemas/progress';
 
 import { describeBadges, totalOf } from './badges/rules';
 import { findBadges, findTallies } from './badges/store';
-import { dateAt, daysAfter, mondayOf } from './days/calendar';
+import { dateAt, recentMondays } from './days/calendar';
 import { stillNeeded } from './days/rules';
 import { todayOf } from './days/service';
 import { sumByWeek } from './days/store';
 
-const CHART_WEEKS = 8;
-
 async function recentWeeks({ db, clock }: Platform, learner: Profile): Promise<PracticeWeek[]> {
-  const thisMonday = mondayOf(dateAt(clock.now(), learner.timezone));
-  const firstMonday = daysAfter(thisMonday, -7 * (CHART_WEEKS - 1));
-  const practised = await sumByWeek(db, learner.id, firstMonday);
+  const today = dateAt(clock.now(), learner.timezone);
+  const mondays = recentMondays(today);
+  const practised = await sumByWeek(db, learner.id, mondays[0] ?? today);
 
-  return Array.from({ length: CHART_WEEKS }, (_, index) => {
-    const startsOn = daysAfter(firstMonday, 7 * index);
+  return mondays.map((startsOn) => {
     const week = practised.find((candidate) => candidate.startsOn === startsOn);
     return week ?? { startsOn, aiSeconds: 0, peerSeconds: 0 };
   });

@@ -22,10 +22,10 @@ export async function countTowardBadges(
   counts: Counts
 ): Promise<void> {
   const all = TALLY_NAMES.map((name) => ({ name, total: counts[name] ?? 0 }));
-  const increases = all.filter(({ total }) => total > 0);
-  if (increases.length === 0) return;
+  const changes = all.filter(({ total }) => total !== 0);
+  if (changes.length === 0) return;
 
-  await awardBadges(tx, learnerId, await store.increaseTallies(tx.db, learnerId, increases));
+  await awardBadges(tx, learnerId, await store.increaseTallies(tx.db, learnerId, changes));
 }
 
 export async function countBestStreak(

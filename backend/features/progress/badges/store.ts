@@ -17,7 +17,7 @@ function mergeTallies(db: Database, userId: string, given: Tally[], total: SQL):
 }
 
 export function increaseTallies(db: Database, learnerId: string, by: Tally[]): Promise<Tally[]> {
-  return mergeTallies(db, learnerId, by, sql`${tallies.total} + excluded.total`);
+  return mergeTallies(db, learnerId, by, sql`greatest(0, ${tallies.total} + excluded.total)`);
 }
 
 export function raiseTallyTo(db: Database, learnerId: string, to: Tally): Promise<Tally[]> {

@@ -6,6 +6,8 @@ import { subSeconds } from 'date-fns/subSeconds';
 
 import { DAY_MS, SECOND_MS } from '@/domain/durations';
 
+const CHART_WEEKS = 8;
+
 /** A day on a calendar, as `2027-03-01`. These sort as text. */
 export type LocalDate = string;
 
@@ -24,6 +26,12 @@ export function daysAfter(date: LocalDate, days: number): LocalDate {
 export function mondayOf(date: LocalDate): LocalDate {
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
   return daysAfter(date, -daysSinceMonday);
+}
+
+/** The weeks that charts show, oldest first and ending with this one. */
+export function recentMondays(today: LocalDate): LocalDate[] {
+  const first = daysAfter(mondayOf(today), -7 * (CHART_WEEKS - 1));
+  return Array.from({ length: CHART_WEEKS }, (_, index) => daysAfter(first, 7 * index));
 }
 
 /** Its first moment, also where the clocks change at midnight and 00:00 comes twice or never. */
