@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useProfile } from '@/hooks/useProfile';
 import { themedStyles } from '@/hooks/useTheme';
+import { TopicCard } from '@/modules/topicCards';
 import type { Person } from '@/schemas/accounts';
 
 import { partnerIn } from '../../logic/members';
@@ -45,7 +46,12 @@ export function Conversation(props: ConversationProps) {
       footer={<ChatComposer chat={chat} room={room} />}
     >
       <Stage {...props} />
-      <ChatLog chat={chat} lang={room.lang} onChooseAuthor={isGroup ? props.onChoose : undefined} />
+      <ChatLog
+        chat={chat}
+        roomId={room.id}
+        lang={room.lang}
+        onChooseAuthor={isGroup ? props.onChoose : undefined}
+      />
       <ExitGuard
         isActive={room.members.length > 1}
         title={t('exit.title')}
@@ -75,6 +81,7 @@ function Stage({ visit, presence, onChoose }: ConversationProps) {
         ) : (
           <SpeakerGrid presence={presence} onChoose={onChoose} />
         )}
+        <TopicCard roomId={presence.room.id} />
       </ScrollView>
       <View style={styles.divider} />
       <Controls visit={visit} presence={presence} onChoose={onChoose} />

@@ -1,0 +1,1 @@
+export { topicCardsRouter } from './router';

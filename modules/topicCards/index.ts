@@ -1,0 +1,1 @@
+export { TopicCard } from './ui/TopicCard';
