@@ -6,7 +6,7 @@ import { radius, space } from '@/config/theme';
 import { markChanges, type Run } from '@/domain/changedWords';
 import type { LangCode } from '@/domain/languages';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
-import type { Correction } from '@/schemas/corrections';
+import type { Correction, CorrectionCategory } from '@/schemas/corrections';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -18,14 +18,17 @@ const SIDES = {
   corrected: { tone: 'brand', icon: 'checkmark-circle-outline' },
 } as const;
 
-interface CorrectionCardProps extends Correction {
-  lang: LangCode;
+interface CorrectionCardProps extends Omit<Correction, 'category'> {
+  /** Says whose it is, where it is not Wren's. */
+  title?: string;
+  category?: CorrectionCategory;
+  lang: LangCode | undefined;
   reasonLang?: LangCode;
   footer?: ReactNode;
 }
 
 export function CorrectionCard(props: CorrectionCardProps) {
-  const { original, corrected, reason, category, lang, reasonLang, footer } = props;
+  const { title, original, corrected, reason, category, lang, reasonLang, footer } = props;
   const styles = useStyles();
   const { t } = useTranslation('common');
   const runs = useMemo(() => markChanges(original, corrected), [original, corrected]);
@@ -34,21 +37,29 @@ export function CorrectionCard(props: CorrectionCardProps) {
     <Card role="group" aria-label={t('correction.title')} style={styles.card}>
       <View style={styles.titleLine}>
         <Text variant="small" weight="semibold" tone="heading">
-          {t('correction.title')}
+          {title ?? t('correction.title')}
         </Text>
-        <Tag label={t(`correction.categories.${category}`)} />
+        {category && <Tag label={t(`correction.categories.${category}`)} />}
       </View>
-      <Line side="original" runs={runs.original} lang={lang} />
-      <Line side="corrected" runs={runs.corrected} lang={lang} />
-      <Text selectable variant="small" lang={reasonLang} style={styles.reason}>
-        {reason}
-      </Text>
+      <CorrectionLine side="original" runs={runs.original} lang={lang} />
+      <CorrectionLine side="corrected" runs={runs.corrected} lang={lang} />
+      {reason !== '' && (
+        <Text selectable variant="small" lang={reasonLang} style={styles.reason}>
+          {reason}
+        </Text>
+      )}
       {footer}
     </Card>
   );
 }
 
-function Line({ side, runs, lang }: { side: keyof typeof SIDES; runs: Run[]; lang: LangCode }) {
+interface CorrectionLineProps {
+  side: keyof typeof SIDES;
+  runs: Run[];
+  lang: LangCode | undefined;
+}
+
+export function CorrectionLine({ side, runs, lang }: CorrectionLineProps) {
   const styles = useStyles();
   const { t } = useTranslation('common');
   const { tone, icon } = SIDES[side];

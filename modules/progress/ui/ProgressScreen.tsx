@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/QueryView';
 import { TabScreen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { MistakeSection } from '@/modules/review';
 import { trpc } from '@/state/server';
 
 import { BadgeTile } from './BadgeTile';
@@ -15,8 +16,11 @@ import { TileGrid } from './TileGrid';
 
 export function ProgressScreen() {
   const { t } = useTranslation('progress');
-  // A tab stays mounted under a call, each second of which would fetch this again.
-  const query = useQuery({ ...trpc.progress.summary.queryOptions(), subscribed: useIsFocused() });
+  // A tab stays mounted under a call, each second of which would fetch these again.
+  const subscribed = useIsFocused();
+  // Asked for side by side, so that they travel in one request.
+  const query = useQuery({ ...trpc.progress.summary.queryOptions(), subscribed });
+  const mistakes = useQuery({ ...trpc.review.figures.queryOptions(), subscribed });
 
   return (
     <TabScreen title={t('title')}>
@@ -28,6 +32,7 @@ export function ProgressScreen() {
             <Section title={t('chart.title')}>
               <HoursChart weeks={summary.weeks} />
             </Section>
+            <MistakeSection query={mistakes} />
             <Section title={t('badges.title')}>
               <TileGrid>
                 {summary.badges.map((badge) => (

@@ -8,6 +8,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { space } from '@/config/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { Correctable } from '@/modules/review';
 
 import { outbox } from '../../data/outbox';
 import type { ChatLine } from '../../logic/chat';
@@ -57,6 +58,7 @@ export function StoredLine({
   const text = isErased ? t('chat.erased') : message.text;
   const lang = useScriptLang(text);
   const state = isRead ? 'read' : 'sent';
+  const chat = { userId: isOwn ? message.toId : message.fromId };
 
   return (
     <>
@@ -65,12 +67,20 @@ export function StoredLine({
           <Tag label={format.day(message.sentAt)} />
         </View>
       )}
-      <Bubble
-        isOwn={isOwn}
+      <Correctable
+        chat={chat}
+        seq={message.seq}
         text={text}
         lang={lang}
-        footer={<Footnote sentAt={message.sentAt} state={isOwn ? state : undefined} />}
-      />
+        isTheirs={!isOwn && !isErased}
+      >
+        <Bubble
+          isOwn={isOwn}
+          text={text}
+          lang={lang}
+          footer={<Footnote sentAt={message.sentAt} state={isOwn ? state : undefined} />}
+        />
+      </Correctable>
     </>
   );
 }

@@ -14,6 +14,7 @@ import { space, TOUCH_TARGET } from '@/config/theme';
 import type { LangCode } from '@/domain/languages';
 import { useNameOf } from '@/hooks/useNameOf';
 import { useProfile } from '@/hooks/useProfile';
+import { Correctable } from '@/modules/review';
 import type { Person } from '@/schemas/accounts';
 import { ROOM_MESSAGE_MAX, type Room, type RoomMessage } from '@/schemas/rooms';
 import { useDraft } from '@/state/drafts';
@@ -22,25 +23,38 @@ import type { ChatLine, RoomChat } from '../../logic/chat';
 
 interface ChatLogProps {
   chat: RoomChat;
+  roomId: string;
   lang: LangCode;
   /** Given where several people write. Each message then shows its author. */
   onChooseAuthor?: (person: Person) => void;
 }
 
-export function ChatLog({ chat, lang, onChooseAuthor }: ChatLogProps) {
+export function ChatLog({ chat, roomId, lang, onChooseAuthor }: ChatLogProps) {
   const { t } = useTranslation('rooms');
   const learnerId = useProfile().id;
   const lines = useStore(chat.lines);
   const senderIdOf = (line: ChatLine) => (line.status === 'delivered' ? line.sender.id : learnerId);
 
   const renderLine = useCallback(
-    (line: ChatLine) =>
-      line.status === 'delivered' && line.sender.id !== learnerId ? (
-        <TheirLine message={line} lang={lang} onChooseAuthor={onChooseAuthor} />
-      ) : (
-        <Bubble isOwn text={line.text} lang={lang} footer={<Delivery line={line} chat={chat} />} />
-      ),
-    [chat, lang, learnerId, onChooseAuthor]
+    (line: ChatLine) => {
+      const { text } = line;
+      if (line.status !== 'delivered') {
+        return (
+          <Bubble isOwn text={text} lang={lang} footer={<Delivery line={line} chat={chat} />} />
+        );
+      }
+      const isTheirs = line.sender.id !== learnerId;
+      return (
+        <Correctable chat={{ roomId }} seq={line.seq} text={text} lang={lang} isTheirs={isTheirs}>
+          {isTheirs ? (
+            <TheirLine message={line} lang={lang} onChooseAuthor={onChooseAuthor} />
+          ) : (
+            <Bubble isOwn text={text} lang={lang} />
+          )}
+        </Correctable>
+      );
+    },
+    [chat, roomId, lang, learnerId, onChooseAuthor]
   );
 
   return (
@@ -58,7 +72,7 @@ export function ChatLog({ chat, lang, onChooseAuthor }: ChatLogProps) {
   );
 }
 
-function TheirLine(props: Omit<ChatLogProps, 'chat'> & { message: RoomMessage }) {
+function TheirLine(props: Omit<ChatLogProps, 'chat' | 'roomId'> & { message: RoomMessage }) {
   const {
     message: { sender, text },
     lang,
@@ -84,10 +98,9 @@ function TheirLine(props: Omit<ChatLogProps, 'chat'> & { message: RoomMessage })
   );
 }
 
-function Delivery({ line, chat }: { line: ChatLine; chat: RoomChat }) {
+function Delivery({ line, chat }: { line: Exclude<ChatLine, RoomMessage>; chat: RoomChat }) {
   const { t } = useTranslation('rooms');
 
-  if (line.status === 'delivered') return null;
   if (line.status === 'sending') {
     return (
       <Text variant="caption" tone="quiet">
