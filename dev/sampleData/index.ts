@@ -6,6 +6,7 @@ import { addSampleLessons } from './lessons';
 import { addSamplePractice } from './practice';
 import { addSamplePurchases } from './purchases';
 import { addSampleReports } from './reports';
+import { addSampleReviews } from './review';
 import { addSampleSessions } from './tutor';
 
 export async function addSampleData(platform: Platform): Promise<void> {
@@ -15,6 +16,7 @@ export async function addSampleData(platform: Platform): Promise<void> {
   await addSampleSessions(platform, learners);
   await addSampleLessons(platform, learners);
   await addSampleFriendship(platform, learners);
+  await addSampleReviews(platform, learners);
   await addSamplePractice(platform, learners);
   await addSampleReports(platform);
 }
