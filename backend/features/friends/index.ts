@@ -14,5 +14,6 @@ export const friendsFeature: Feature = {
 };
 
 export { requestFriendship } from './friendships/service';
+export { findFriendship } from './friendships/store';
 export { readMessages, sendMessage } from './messages/service';
 export { dmRouter, friendsRouter, invitationsRouter } from './router';

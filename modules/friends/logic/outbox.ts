@@ -51,7 +51,9 @@ export function createOutbox({ get, set }: StoredValue<QueuedMessage[]>): Outbox
     get,
     isFull: () => get().length >= MAX_MESSAGES || JSON.stringify(get()).length >= MAX_JSON_UNITS,
     add: ({ toId, clientId, text }) => save([...without(clientId), { toId, clientId, text }]),
-    remove: (clientId) => settle(without(clientId)),
+    remove(clientId) {
+      if (get().some((queued) => queued.clientId === clientId)) settle(without(clientId));
+    },
     markRefused(clientId, { reason, values, message }) {
       const refusal = { reason, values, message };
       settle(

@@ -65,7 +65,7 @@ test('a request is notified once that is turned on, and sign-out takes it back',
   await press(/^Notifications/, 'switch');
   await screen.findByRole('switch', { name: /^Notifications/, checked: true });
 
-  await request(cleo, ana);
+  void request(cleo, ana);
   await waitFor(() =>
     expect([...tray.shown.values()]).toMatchObject([{ title: 'Cleo', path: '/friends' }])
   );

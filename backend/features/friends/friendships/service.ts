@@ -47,6 +47,7 @@ function changeBond(platform: Platform, pair: Pair, change: Change) {
 
     if (after && after !== before) await saveBond(tx.db, before?.id, after);
     if (after?.state === 'ended') await withdrawInvitationsBetween(tx, ...pair);
+    await forgetReminder(tx.db, learnerId);
     tellIfChanged(learnerId, otherId);
     tellIfChanged(otherId, learnerId);
     return { bond: after, isChanged: after !== before };
@@ -97,7 +98,6 @@ export async function answerRequest(
       return { ...bond, state, activeAt: now };
     throw new Refusal('NOT_FOUND', 'friends:refusals.noRequest');
   });
-  await forgetReminder(platform.db, learnerId);
 }
 
 export async function removeFriend(platform: Platform, pair: Pair): Promise<void> {

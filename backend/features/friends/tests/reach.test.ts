@@ -1,6 +1,6 @@
 import { createStoppedClock } from '@/dev/stand-ins/clock';
 import { refusal } from '@/tests/support/client';
-import { befriend, tell } from '@/tests/support/friends';
+import { befriend } from '@/tests/support/friends';
 import { addPeer, join, received, secondDevice, startSibling } from '@/tests/support/rooms';
 import { twoServersForFile } from '@/tests/support/twoServers';
 
