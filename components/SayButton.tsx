@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePorts } from '@/lib/ports';
-import { recite, type Recital } from '@/lib/speech/recite';
-import type { LineToSay } from '@/schemas/voice';
+import { recite, type LineToRecite, type Recital } from '@/lib/speech/recite';
 
 import { IconButton } from './IconButton';
 import { showToast } from './Toast';
@@ -14,15 +13,18 @@ const ICONS = {
   stop: 'stop-outline',
 } as const;
 
+type SayButtonProps = LineToRecite & { onPlay?: () => void };
+
 /** Has Wren say a line, for free. A second press stops her, and so does leaving the screen. */
-export function SayButton({ text, lang, isSlow }: LineToSay) {
+export function SayButton({ text, lang, isSlow, isPrivate, onPlay }: SayButtonProps) {
   const { t } = useTranslation(['voice', 'common']);
   const ports = usePorts();
   const [recital, setRecital] = useState<Recital | null>(null);
   useEffect(() => recital?.stop, [recital]);
 
   async function play(): Promise<void> {
-    const started = recite(ports, { text, lang, isSlow });
+    onPlay?.();
+    const started = recite(ports, { text, lang, isSlow, isPrivate });
     setRecital(started);
     const outcome = await started.outcome;
     setRecital(null);

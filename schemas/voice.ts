@@ -9,6 +9,9 @@ import { inSessionSchema, learnerTextSchema, type Turn } from './tutor';
 export const CALL_REJOIN_MS = 20 * SECOND_MS;
 export const SLOW_SPEECH_RATE = 0.7;
 
+/** The least that the meter must have counted for Wren to answer a spoken turn. */
+export const SECONDS_PER_TURN = 2;
+
 /** Wren's voice travels as mono 16-bit PCM at 24 kHz. */
 export const SPEECH_BYTES_PER_SECOND = 48_000;
 

@@ -3,9 +3,11 @@ import { openClipPlayer } from '@/lib/audio/clipPlayer';
 import type { Ports } from '@/lib/ports';
 import type { LineToSay } from '@/schemas/voice';
 
-import { sayLine } from './wrenVoice';
+import { sayLine, type SpeechOptions } from './wrenVoice';
 
 type Outcome = 'heard' | 'stopped' | 'unheard';
+
+export type LineToRecite = LineToSay & Pick<SpeechOptions, 'isPrivate'>;
 
 export interface Recital {
   outcome: Promise<Outcome>;
@@ -14,10 +16,15 @@ export interface Recital {
 
 let stopLatest: Cancel | undefined;
 
+/** Call before opening a microphone, which would take Wren's words for the learner's. */
+export function stopReciting(): void {
+  stopLatest?.();
+}
+
 /** Says a line outside a call, in place of any other that is being recited. */
 export function recite(
   ports: Pick<Ports, 'realtime' | 'speaker' | 'clock' | 'callAudio'>,
-  { text, ...voice }: LineToSay
+  { text, ...voice }: LineToRecite
 ): Recital {
   let isOver = false;
   let resolve: (outcome: Outcome) => void = () => {};
@@ -39,7 +46,7 @@ export function recite(
     await player.close();
   }
 
-  stopLatest?.();
+  stopReciting();
   stopLatest = stop;
   play().catch(() => end('unheard'));
   return { outcome, stop };

@@ -8,6 +8,8 @@ import { createPlayback, type PlaybackOptions } from './playback';
 type VoicePorts = Pick<Ports, 'realtime' | 'speaker' | 'clock'>;
 
 export interface SpeechOptions extends PlaybackOptions {
+  /** Keeps the text off the speech server: a partner's words go to no model. */
+  isPrivate?: boolean;
   onSentence?: (text: string) => void;
   /** Wren is heard, after a silence. */
   onAudible?: () => void;
@@ -85,7 +87,7 @@ export function playAnswer(ports: VoicePorts, speechId: string, options: SpeechO
 /** Says any line, for free: in the server's voice, or in the device's where that is not to be had. */
 export function sayLine(ports: VoicePorts, text: string, options: SpeechOptions): Cancel {
   const { realtime } = ports;
-  const { lang, isSlow } = options;
+  const { lang, isSlow, isPrivate } = options;
   const clientId = newSpeechId();
   const speech = receiveSpeech(ports, clientId, options);
 
@@ -95,7 +97,8 @@ export function sayLine(ports: VoicePorts, text: string, options: SpeechOptions)
     speech.complete();
   }
 
-  if (!realtime.send({ type: 'speech.say', clientId, text, lang, isSlow })) sayWithoutServer();
+  const isSent = !isPrivate && realtime.send({ type: 'speech.say', clientId, text, lang, isSlow });
+  if (!isSent) sayWithoutServer();
   return cancelAll(
     speech.stop,
     realtime.onStatus(sayWithoutServer),

@@ -14,7 +14,7 @@ test('6. With the microphone denied, Voice Practice explains and charges nothing
 
   await page.getByRole('button', { name: 'Open Settings' }).click();
   await expect(page.getByText('Set Microphone to Allow')).toBeVisible();
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Chat instead' }).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 

@@ -20,11 +20,12 @@ import { HintSheet } from './HintSheet';
 import { TimeLeft } from './TimeLeft';
 import { useCallExits } from './useCallExits';
 
-/** `/voice?situation=at+the+doctor` sets the scene for the call. */
+/** `/voice?lang=es&situation=at+the+doctor` sets the language and scene for the call. */
 export default function VoicePracticeScreen() {
   const { learning, activeLang } = useProfile();
+  const { lang: callLang = activeLang } = useLocalSearchParams<{ lang?: string }>();
   // A change of language on another device must not reach into a call.
-  const [course] = useState(learning.find(({ lang }) => lang === activeLang));
+  const [course] = useState(learning.find(({ lang }) => lang === callLang) ?? learning[0]);
   const [callCount, setCallCount] = useState(0);
 
   if (!course) return null;
@@ -53,7 +54,7 @@ function CallView({ course, onRedial }: { course: Course; onRedial: () => void }
       scroll={!session}
       footer={outcome || controls}
     >
-      {session ? <Captions call={call} opener={session.opener} /> : <BeforeCall call={call} />}
+      {session ? <Captions call={call} session={session} /> : <BeforeCall call={call} />}
       {session && phase.status !== 'ended' && <CallNotice call={call} />}
       {session && <HintSheet call={call} sessionId={session.id} />}
       {isUnderWay(phase) && <KeepScreenOn />}

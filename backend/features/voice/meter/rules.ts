@@ -1,12 +1,11 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
 import { MINUTE_MS, SECOND_MS } from '@/domain/durations';
-import { CALL_REJOIN_MS } from '@/schemas/voice';
+import { CALL_REJOIN_MS, SECONDS_PER_TURN } from '@/schemas/voice';
 
 import type { Meter } from './store';
 
 export const LOW_CREDIT_SECONDS = 30;
-const SECONDS_PER_TURN = 2;
 
 // A phone sends no heartbeats from the background, so a paused call is kept for longer.
 const PAUSED_CALL_KEPT_MS = 15 * MINUTE_MS;
