@@ -21,6 +21,11 @@ export function SafetyGroup() {
         title={t('safety:blocked.title')}
         onPress={() => router.push('/settings/blocked-people')}
       />
+      <ListRow
+        icon="book-outline"
+        title={t('safety:rules.title')}
+        onPress={() => router.push('/settings/community-rules')}
+      />
     </ListGroup>
   );
 }
