@@ -36,7 +36,6 @@ function readSettings() {
 
 async function main(): Promise<void> {
   const { files, parallel, verbose, 'stall-seconds': stallSeconds, ...env } = readSettings();
-  const sentences = await readSentences(files);
   const model = createOpenAiTutorModel({
     url: env.TUTOR_URL,
     model: env.TUTOR_MODEL,
@@ -47,7 +46,10 @@ async function main(): Promise<void> {
   const run = { model, parallel, verbose };
 
   console.log(`Model: ${env.TUTOR_MODEL}, ${parallel} at a time\n`);
-  if (files.length > 0) console.log(`${await reportCorrections(run, sentences)}\n`);
+  if (files.length > 0) {
+    const sentences = await readSentences(files);
+    console.log(`${await reportCorrections(run, sentences)}\n`);
+  }
   console.log(await reportModules(run));
 }
 
