@@ -23,6 +23,10 @@ export function createHttpApp(
   app.use(accessLog);
   app.use(browserPolicy);
   app.get('/health', (c) => c.json({ status: 'ok' }));
+  app.get('/ready', (c) => {
+    const status = platform.health.status();
+    return c.json({ status }, status === 'ready' ? 200 : 503);
+  });
 
   app.use(floodGuard(platform.settings.REQUESTS_PER_IP_MINUTE));
   for (const routes of featureRoutes) app.route('/', routes);

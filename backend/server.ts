@@ -7,6 +7,7 @@ import { getRequestListener } from '@hono/node-server';
 import { SECOND_MS } from '@/domain/durations';
 
 import { createHttpApp } from './http';
+import { serveMetrics } from './metricsServer';
 import type { Platform } from './platform';
 import { openPlatform, type OpenPlatform, type PlatformOptions } from './platform/openPlatform';
 import { openGateway } from './realtime/gateway';
@@ -14,6 +15,8 @@ import { openGateway } from './realtime/gateway';
 // Longer than the idle timeout of common proxies, which must be the side that closes first.
 const KEEP_ALIVE_MS = 75 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 120 * SECOND_MS;
+// When another server stops, its whole crowd knocks at once.
+const MAX_WAITING_CONNECTIONS = 4096;
 
 export interface ServerOptions extends PlatformOptions {
   /** The folder of the exported web app, if this server is to serve it. */
@@ -22,6 +25,7 @@ export interface ServerOptions extends PlatformOptions {
 
 export interface RunningServer extends Omit<OpenPlatform, 'close'> {
   port: number;
+  metricsPort: number | undefined;
   /** Takes no new work, finishes what is under way, and frees everything that it holds. */
   stop: () => Promise<void>;
 }
@@ -42,13 +46,16 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const http = createHttpServer(platform, options);
   const socketHandlers = options.features.flatMap((feature) => feature.socket?.(platform) ?? []);
   const gateway = openGateway(platform, http, socketHandlers);
+  const metricsServer = await serveMetrics(platform);
 
-  await once(http.listen(options.settings.PORT, options.settings.HOST), 'listening');
+  const { PORT, HOST } = options.settings;
+  await once(http.listen(PORT, HOST, MAX_WAITING_CONNECTIONS), 'listening');
   const { port } = http.address() as AddressInfo;
   platform.logger.info({ port }, 'listening');
 
   return {
     port,
+    metricsPort: metricsServer?.port,
     platform,
     runDue,
     async stop() {
@@ -56,6 +63,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       await gateway.close();
       await close();
       http.closeAllConnections();
+      metricsServer?.close();
       platform.logger.info('stopped');
     },
   };

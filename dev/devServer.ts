@@ -1,5 +1,6 @@
 import { connectAdapters } from '@/backend/adapters';
 import { features } from '@/backend/features';
+import type { Feature } from '@/backend/platform';
 import { createLogger, type Logger } from '@/backend/platform/logger';
 import { readSettings, withoutBlanks, type Environment } from '@/backend/platform/settings';
 import type { Ports } from '@/backend/ports';
@@ -35,6 +36,7 @@ export interface DevServerOptions {
   webRoot?: string;
   logger?: Logger;
   ports?: Partial<Ports>;
+  extraFeatures?: Feature[];
 }
 
 export interface DevServer extends RunningServer {
@@ -53,7 +55,7 @@ function exceptForTestLogins(mailer: Mailer, mailbox: Mailbox): Mailer {
 
 /** The real server, with a stand-in wherever the environment names no real service. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { clock } = options;
+  const { clock, extraFeatures = [] } = options;
   const given = withoutBlanks(options.environment);
   const mailbox = createMailbox(options.onMail);
   const tutor = await startStandInTutor({ pace: options.tutorPace });
@@ -70,7 +72,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const server = await startServer({
     settings,
-    features: [{ routes: createDevRoutes({ mailbox, tutorIsStandIn, advance }) }, ...features],
+    features: [
+      { routes: createDevRoutes({ mailbox, tutorIsStandIn, advance }) },
+      ...features,
+      ...extraFeatures,
+    ],
     ports: {
       ...real,
       mailer: given.SMTP_URL ? exceptForTestLogins(real.mailer, mailbox) : mailbox,

@@ -3,6 +3,7 @@ import type { Clock } from '@/domain/clock';
 import type { Settings } from '../platform/settings';
 import type { Ports } from '../ports';
 import { createLocalBus } from './localBus';
+import { connectNatsBus } from './natsBus';
 import { noStoreReceipts } from './noStoreReceipts';
 import { createOpenAiTutorModel } from './openAiTutorModel';
 import { createOpenAiTutorVoice } from './openAiTutorVoice';
@@ -25,7 +26,7 @@ function tutorVoiceOf(settings: Settings, clock: Clock): Ports['tutorVoice'] {
 export async function connectAdapters(settings: Settings, clock: Clock): Promise<Ports> {
   return {
     clock,
-    bus: createLocalBus(),
+    bus: settings.NATS_URL ? await connectNatsBus(settings.NATS_URL) : createLocalBus(),
     googleKeys: createPublishedGoogleKeys(),
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
     receipts: noStoreReceipts,

@@ -14,6 +14,8 @@ export function createLocalBus(): Bus {
       subjects.on(subject, receive);
       return () => subjects.off(subject, receive);
     },
+    isConnected: () => true,
+    onGap() {},
     async close() {
       subjects.removeAllListeners();
     },

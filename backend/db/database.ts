@@ -8,16 +8,23 @@ import { SECOND_MS } from '@/domain/durations';
 
 import type { Logger } from '../platform/logger';
 
-const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+
+// A server that is cut off in mid-transaction keeps its locks for this long, of a call's 20 s.
+const ABANDONED_TRANSACTION_MS = 10 * SECOND_MS;
 
 // The build copies this folder to the same place beside the bundle.
 const MIGRATIONS_FOLDER = path.join(__dirname, 'migrations');
 
 export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 
+// Each one learns the tables' column names as it goes, which is too slow to do for each transaction.
+const databases = new WeakMap<Pool | PoolClient, Database>();
+
 export function databaseOver(client: Pool | PoolClient): Database {
-  return drizzle({ client, casing: 'snake_case' });
+  const db = databases.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  databases.set(client, db);
+  return db;
 }
 
 /** A host with several addresses fails with one error for each, under one with no message. */
@@ -26,11 +33,19 @@ export function connectionProblem(error: unknown): string {
   return first instanceof Error ? first.message : String(first);
 }
 
-export function createPool(url: string, logger: Logger): Pool {
+interface PoolLimits {
+  size: number;
+  /** How long to wait for an answer. A link that goes silent gives no error by itself. */
+  timeoutMs?: number;
+}
+
+export function createPool(url: string, logger: Logger, { size, timeoutMs }: PoolLimits): Pool {
   const pool = new Pool({
     connectionString: url,
-    max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    max: size,
+    connectionTimeoutMillis: Math.min(CONNECT_TIMEOUT_MS, timeoutMs ?? Infinity),
+    query_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
   });
 
   // Without both listeners, a connection that breaks would end the process.
@@ -41,21 +56,27 @@ export function createPool(url: string, logger: Logger): Pool {
   return pool;
 }
 
-/** Runs `setUp` while no other server is setting up the same database. */
-export async function aloneInDatabase(pool: Pool, setUp: () => Promise<void>): Promise<void> {
+/** Runs `setUp`, for as long as it takes, while no other server is setting up the same database. */
+export async function aloneInDatabase(
+  url: string,
+  logger: Logger,
+  setUp: (client: PoolClient) => Promise<void>
+): Promise<void> {
+  const pool = createPool(url, logger, { size: 1 });
   const client = await pool.connect().catch((error: unknown) => {
     throw new Error(`PostgreSQL at DATABASE_URL cannot be reached: ${connectionProblem(error)}`);
   });
 
   try {
     await client.query(`select pg_advisory_lock(hashtextextended('set-up', 0))`);
-    await setUp();
+    await setUp(client);
   } finally {
     // Closing the connection frees the lock.
     client.release(true);
+    await pool.end();
   }
 }
 
-export async function applyMigrations(pool: Pool): Promise<void> {
-  await migrate(databaseOver(pool), { migrationsFolder: MIGRATIONS_FOLDER });
+export async function applyMigrations(client: PoolClient): Promise<void> {
+  await migrate(databaseOver(client), { migrationsFolder: MIGRATIONS_FOLDER });
 }

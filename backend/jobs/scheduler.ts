@@ -30,8 +30,9 @@ function sweepOf(job: Job): Sweep {
 function repeat(platform: Platform, sweep: Sweep): Scheduler {
   let running: Promise<void> | undefined;
 
-  function runUnlessRunning(): Promise<void> {
-    if (running) return running;
+  function runUnlessRunning(): Promise<void> | undefined {
+    // Without the bus nobody would hear what came of it, so it is left to the other servers.
+    if (running || !platform.bus.isConnected()) return running;
     running = sweep
       .run(platform)
       .catch((error: unknown) =>

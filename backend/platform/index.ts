@@ -1,5 +1,6 @@
 export type { Feature } from './feature';
 export { defineHook } from './hooks';
+export { measuring, metrics } from './metrics';
 export type { Platform } from './platform';
 export { refundAllowance, spendAllowance, type RateLimit } from './rateLimit';
 export { notFound, Refusal, toRefusal } from './refusal';

@@ -1,7 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { levels, pino, type DestinationStream, type Logger, type LoggerOptions } from 'pino';
 
+import { metrics } from './metrics';
 import type { Settings } from './settings';
 
 export type { Logger };
@@ -22,7 +23,14 @@ function describeError(error: unknown): object {
   return { ...outline, message: error.message };
 }
 
+const hooks: LoggerOptions['hooks'] = {
+  logMethod(entry, write, level) {
+    if (level === levels.values.error) metrics.errors.inc();
+    write.apply(this, entry);
+  },
+};
+
 /** Log a failure as `logger.error({ error }, 'what failed')`. */
 export function createLogger(level: Settings['LOG_LEVEL'], output?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: describeError } }, output);
+  return pino({ level, hooks, serializers: { error: describeError } }, output);
 }

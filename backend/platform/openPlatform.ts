@@ -1,13 +1,19 @@
+import { SECOND_MS } from '@/domain/durations';
+
 import { aloneInDatabase, applyMigrations, createPool, databaseOver } from '../db/database';
 import { createJobQueue } from '../jobs/queue';
 import { startScheduler } from '../jobs/scheduler';
 import type { Ports } from '../ports';
 import { trackBackgroundWork } from './background';
 import type { Feature } from './feature';
+import { watchHealth } from './health';
 import type { Logger } from './logger';
+import { capModelCalls } from './modelCalls';
 import type { Platform } from './platform';
 import { forgetEndedWindows } from './rateLimit';
 import type { Settings } from './settings';
+
+const DATABASE_TIMEOUT_MS = 30 * SECOND_MS;
 
 export interface PlatformOptions {
   settings: Settings;
@@ -30,26 +36,32 @@ export async function openPlatform(options: PlatformOptions): Promise<OpenPlatfo
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
   const sweeps = features.flatMap((feature) => feature.sweeps ?? []);
 
-  const pool = createPool(settings.DATABASE_URL, logger);
+  const pool = createPool(settings.DATABASE_URL, logger, {
+    size: settings.DATABASE_CONNECTIONS,
+    timeoutMs: DATABASE_TIMEOUT_MS,
+  });
   const db = databaseOver(pool);
   const jobQueue = createJobQueue(db, logger);
-  await aloneInDatabase(pool, async () => {
-    await applyMigrations(pool);
+  await aloneInDatabase(settings.DATABASE_URL, logger, async (client) => {
+    await applyMigrations(client);
     await jobQueue.start(jobs);
   });
 
   const background = trackBackgroundWork(logger);
+  const health = await watchHealth({ bus: ports.bus, logger, settings });
   const platform: Platform = {
     ...ports,
+    tutorModel: capModelCalls(ports.tutorModel, settings.TUTOR_MAX_CALLS, ports.clock),
     settings,
     logger,
     db,
+    health,
     jobQueue,
     listeners: features.flatMap((feature) => feature.listeners ?? []),
     afterCommit: (effect) => effect(),
     inBackground: background.add,
   };
-  const scheduler = startScheduler(platform, [forgetEndedWindows, ...sweeps], jobs);
+  const scheduler = startScheduler(platform, [health.probe, forgetEndedWindows, ...sweeps], jobs);
 
   return {
     platform,
@@ -59,7 +71,7 @@ export async function openPlatform(options: PlatformOptions): Promise<OpenPlatfo
       await background.settled();
       await jobQueue.stop();
       await ports.bus.close();
-      await pool.end();
+      await Promise.all([pool.end(), health.close()]);
     },
   };
 }

@@ -51,16 +51,23 @@ const voiceByLanguage = z
 
 const settingsSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?:$/, 'postgres://user:password@host/database'),
+  DATABASE_CONNECTIONS: wholeNumber(2, 1000).default(10),
+  NATS_URL: address(/^(nats|tls):$/, 'nats://user:password@host:4222')
+    .refine((url) => URL.parse(url)?.host !== '', 'must name a host')
+    .optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: wholeNumber(0, 65_535).default(3000),
   PUBLIC_URL: address(/^https?:$/, 'https://app.example.com'),
   TRUSTED_PROXIES: wholeNumber(0, 10).default(0),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: wholeNumber(0, 65_535).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SMTP_URL: address(/^smtps?:$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().includes('@', 'must hold an email address'),
   TUTOR_URL: address(/^https?:$/, 'http://localhost:11434/v1'),
   TUTOR_MODEL: z.string(),
   TUTOR_API_KEY: z.string().optional(),
+  TUTOR_MAX_CALLS: wholeNumber(1, 100_000).default(100),
   SPEECH_URL: address(/^https?:$/, 'http://localhost:8880/v1').optional(),
   SPEECH_MODEL: z.string().default('tts-1'),
   SPEECH_API_KEY: z.string().optional(),

@@ -1,12 +1,12 @@
 import { createInstance } from 'i18next';
 
-import english from '@/locales/en';
+import { ALL_TEXTS } from '@/locales';
 
 /** The server's own words: mail, and the messages of refusals. Both are plain text. */
 export const texts = createInstance();
 
 void texts.init({
-  resources: { en: english },
+  resources: ALL_TEXTS,
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

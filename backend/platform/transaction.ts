@@ -3,6 +3,7 @@ import { Pool } from 'pg';
 
 import { databaseOver } from '../db/database';
 import type { Platform } from './platform';
+import { Refusal } from './refusal';
 
 /**
  * Runs `work` in one transaction, or in the one that is already open. Pass `tx` to everything
@@ -20,7 +21,15 @@ export async function inTransaction<Result>(
   const effects: (() => void)[] = [];
   const tx: Platform = { ...platform, db, afterCommit: (effect) => effects.push(effect) };
 
-  const result = await db.transaction(() => work(tx)).finally(() => client.release());
+  const result = await db
+    .transaction(() => work(tx))
+    .catch((error: unknown) => {
+      // After a timeout the transaction may still be open, and must not pass to the next caller.
+      const isRolledBack = error instanceof Refusal;
+      client.release(!isRolledBack);
+      throw error;
+    });
+  client.release();
   for (const effect of effects) effect();
   return result;
 }

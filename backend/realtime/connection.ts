@@ -9,6 +9,10 @@ import type { Platform } from '../platform';
 import type { Connection } from './handlers';
 import { learnerTopic, type LearnerMessage } from './learnerTopic';
 
+export interface SignedInConnection extends Connection {
+  readonly loginId: string;
+}
+
 export function sendEvent(socket: WebSocket, event: ServerEvent): void {
   socket.send(JSON.stringify(event));
 }
@@ -26,13 +30,14 @@ export async function signIn(
   platform: Platform,
   socket: WebSocket,
   token: string
-): Promise<Connection | undefined> {
+): Promise<SignedInConnection | undefined> {
   const closed = new Promise((resolve) => socket.once('close', resolve));
   const login = await admit(platform, socket, token);
   if (!login) return undefined;
 
   const connection = {
     id: randomUUID(),
+    loginId: login.id,
     learner: login.profile,
     bufferedBytes: () => socket.bufferedAmount,
     send: (event: ServerEvent) => sendEvent(socket, event),

@@ -6,13 +6,14 @@ import { SECOND_MS } from '@/domain/durations';
 import { CloseCode } from '@/schemas/socket';
 
 import { MAX_JSON_BYTES } from '../middleware/body';
-import type { Platform } from '../platform';
+import { metrics, type Platform } from '../platform';
 import { createDispatcher } from './dispatcher';
 import type { SocketHandlers } from './handlers';
+import { watchLogins } from './loginWatch';
 import { serveSocket } from './serveSocket';
 
-const PING_EVERY_MS = 5 * SECOND_MS;
-const MAX_UNANSWERED_PINGS = 2;
+const CHECK_EVERY_MS = 5 * SECOND_MS;
+const MAX_SILENT_CHECKS = 2;
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -23,37 +24,47 @@ export interface Gateway {
 
 /** Accepts sockets at `/ws`, and drops those that have stopped answering or reading. */
 export function openGateway(platform: Platform, http: Server, features: SocketHandlers[]): Gateway {
-  const dispatcher = createDispatcher(features);
-  const unansweredPings = new WeakMap<WebSocket, number>();
+  const loginWatch = watchLogins(platform);
+  const services = { platform, loginWatch, dispatcher: createDispatcher(features) };
+  const checksSinceHeard = new WeakMap<WebSocket, number>();
   const limits = { maxPayload: MAX_JSON_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
   const sockets = new WebSocketServer({ noServer: true, path: '/ws', ...limits });
 
-  http.on('upgrade', (request, stream, head) => {
-    sockets.handleUpgrade(request, stream, head, (socket) => {
-      const markAlive = () => unansweredPings.delete(socket);
-      socket.on('pong', markAlive).on('message', markAlive);
-      serveSocket(platform, dispatcher, socket);
-    });
-  });
+  function accept(socket: WebSocket): void {
+    const markHeard = () => checksSinceHeard.set(socket, 0);
+    metrics.sockets.inc();
+    socket.on('pong', markHeard).on('message', markHeard);
+    socket.on('close', () => metrics.sockets.dec());
+    serveSocket(socket, services);
+    if (platform.health.status() !== 'ready') socket.close(CloseCode.restarting);
+  }
 
-  function pingOrDrop(socket: WebSocket): void {
-    const unanswered = unansweredPings.get(socket) ?? 0;
-    if (unanswered >= MAX_UNANSWERED_PINGS || socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+  function checkOn(socket: WebSocket): void {
+    const checks = checksSinceHeard.get(socket) ?? 0;
+    if (checks >= MAX_SILENT_CHECKS || socket.bufferedAmount > MAX_BUFFERED_BYTES) {
       socket.terminate();
       return;
     }
-    unansweredPings.set(socket, unanswered + 1);
-    socket.ping();
+    checksSinceHeard.set(socket, checks + 1);
+    // Only the quiet ones: writing to every socket at once would hold up the sound of all calls.
+    if (checks > 0) socket.ping();
   }
 
-  const stopPinging = platform.clock.every(PING_EVERY_MS, () =>
-    sockets.clients.forEach(pingOrDrop)
+  function askAllToReconnect(): void {
+    for (const socket of sockets.clients) socket.close(CloseCode.restarting);
+  }
+
+  const stopChecking = platform.clock.every(CHECK_EVERY_MS, () => sockets.clients.forEach(checkOn));
+  platform.health.onHandOver(askAllToReconnect);
+  http.on('upgrade', (request, stream, head) =>
+    sockets.handleUpgrade(request, stream, head, accept)
   );
 
   return {
     async close() {
-      stopPinging();
-      for (const socket of sockets.clients) socket.close(CloseCode.restarting);
+      stopChecking();
+      loginWatch.stop();
+      askAllToReconnect();
       await new Promise((resolve) => sockets.close(resolve));
     },
   };

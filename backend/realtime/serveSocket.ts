@@ -7,12 +7,14 @@ import { clientEventSchema, CloseCode } from '@/schemas/socket';
 
 import { toRefusal, type Platform } from '../platform';
 import { parseInput, parseJson, tooFrequent } from '../platform/refusal';
-import { sendEvent, signIn } from './connection';
+import { sendEvent, signIn, type SignedInConnection } from './connection';
 import type { Dispatcher } from './dispatcher';
 import { createEventBudget } from './eventBudget';
-import type { Connection } from './handlers';
+import type { LoginWatch } from './loginWatch';
 
 const AUTH_TIMEOUT_MS = 5 * SECOND_MS;
+// Past this much, a socket is not read until its earlier events have been handled.
+const MAX_BACKLOG_BYTES = 256 * 1024;
 
 // Enough of a refused event for its sender to know which one it was.
 const envelopeSchema = z.object({
@@ -20,12 +22,22 @@ const envelopeSchema = z.object({
   clientId: clientIdSchema.optional().catch(undefined),
 });
 
+interface SocketServices {
+  platform: Platform;
+  dispatcher: Dispatcher;
+  loginWatch: LoginWatch;
+}
+
 /** Takes one socket from its `auth` event to its close. */
-export function serveSocket(platform: Platform, dispatcher: Dispatcher, socket: WebSocket): void {
+export function serveSocket(
+  socket: WebSocket,
+  { platform, dispatcher, loginWatch }: SocketServices
+): void {
   const { clock, logger } = platform;
   const spendEvent = createEventBudget(clock);
   const cancelAuthTimeout = clock.after(AUTH_TIMEOUT_MS, () => socket.close(CloseCode.authTimeout));
-  let connection: Connection | undefined;
+  let connection: SignedInConnection | undefined;
+  let backlogBytes = 0;
   let lastStep = Promise.resolve();
 
   function inOrder(step: () => Promise<void>): void {
@@ -46,6 +58,7 @@ export function serveSocket(platform: Platform, dispatcher: Dispatcher, socket: 
     try {
       connection = await signIn(platform, socket, token);
       if (!connection) return;
+      loginWatch.add(socket, connection);
       await dispatcher.open(connection);
       connection.send({ type: 'ready' });
     } catch (error) {
@@ -70,10 +83,21 @@ export function serveSocket(platform: Platform, dispatcher: Dispatcher, socket: 
     }
   }
 
-  function receiveText(text: string): void {
+  function addToBacklog(bytes: number): void {
+    backlogBytes += bytes;
+    if (backlogBytes > MAX_BACKLOG_BYTES) socket.pause();
+    else if (socket.isPaused) socket.resume();
+  }
+
+  function receiveText(data: Buffer): void {
     const verdict = spendEvent();
-    if (verdict.kind === 'flood') socket.close(CloseCode.flooding);
-    else inOrder(() => handleText(text, verdict.kind === 'wait' ? verdict.waitMs : 0));
+    if (verdict.kind === 'flood') return socket.close(CloseCode.flooding);
+
+    addToBacklog(data.length);
+    inOrder(() => {
+      addToBacklog(-data.length);
+      return handleText(data.toString(), verdict.kind === 'wait' ? verdict.waitMs : 0);
+    });
   }
 
   function receiveFrame(frame: Buffer): void {
@@ -89,11 +113,14 @@ export function serveSocket(platform: Platform, dispatcher: Dispatcher, socket: 
     // A peer that was told to close can go on sending until the handshake times out.
     if (socket.readyState !== WebSocket.OPEN) return;
     if (isBinary) receiveFrame(data);
-    else receiveText(data.toString());
+    else receiveText(data);
   });
   socket.on('error', (error) => logger.debug({ error }, 'socket failed'));
   socket.on('close', () => {
     cancelAuthTimeout();
-    inOrder(async () => connection && dispatcher.close(connection));
+    inOrder(async () => {
+      loginWatch.remove(socket);
+      if (connection) await dispatcher.close(connection);
+    });
   });
 }

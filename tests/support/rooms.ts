@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Feature } from '@/backend/platform';
 import { AUDIO_PAYLOAD_BYTES, writeAudioFrame } from '@/schemas/audioFrame';
 import { FrameChannel } from '@/schemas/socket';
 
@@ -22,10 +23,15 @@ const AUDIO_FRAME = Uint8Array.of(
 );
 
 /** Another server on the same database and bus. Given a clock that never moves, it is as good as dead. */
-export function startSibling({ platform, clock }: TestServer, ownClock = clock) {
-  const { DATABASE_URL } = platform.settings;
-  const bus = { ...platform.bus, close: async () => {} };
-  return startTestServer({ clock: ownClock, environment: { DATABASE_URL }, ports: { bus } });
+export function startSibling(
+  { platform, clock }: TestServer,
+  ownClock = clock,
+  extraFeatures: Feature[] = []
+) {
+  const { DATABASE_URL, NATS_URL } = platform.settings;
+  const environment = { DATABASE_URL, NATS_URL };
+  const ports = NATS_URL ? {} : { bus: { ...platform.bus, close: async () => {} } };
+  return startTestServer({ clock: ownClock, environment, ports, extraFeatures });
 }
 
 /** A learner of French at B1, unless `form` says otherwise, with an open socket. */

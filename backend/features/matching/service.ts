@@ -4,13 +4,14 @@ import {
   defineTopic,
   holdLock,
   inTransaction,
+  metrics,
   Refusal,
   spendAllowance,
   type Platform,
   type RateLimit,
 } from '@/backend/platform';
 import type { Connection } from '@/backend/realtime';
-import { MINUTE_MS } from '@/domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@/domain/durations';
 import { levelIn } from '@/domain/partnerLevel';
 import type { Profile } from '@/schemas/accounts';
 import {
@@ -40,6 +41,14 @@ const SEARCHES: RateLimit = { name: 'partner searches', max: 30, perMs: MINUTE_M
 /** Reaches the one connection that asked, by its id, whichever server holds it. */
 export const searchTopic = defineTopic<MatchServerEvent>('search');
 
+export function announceOutcome(tx: Platform, ended: RequestRow[], event: MatchServerEvent): void {
+  for (const { connectionId, state, createdAt } of ended) {
+    const waitedSeconds = (tx.clock.now().getTime() - createdAt.getTime()) / SECOND_MS;
+    searchTopic.publish(tx, connectionId, event);
+    tx.afterCommit(() => metrics.matchWaitSeconds.observe({ outcome: state }, waitedSeconds));
+  }
+}
+
 // Without it, two who ask at the same moment would each find the queue empty.
 function holdQueue(tx: Platform, { lang, mode }: PartnerWishes): Promise<void> {
   return holdLock(tx, `queue:${lang}:${mode}`);
@@ -55,9 +64,8 @@ async function tryToPair(tx: Platform, seeker: RequestRow): Promise<boolean> {
     mode,
     learnerIds: [partner.userId, seeker.userId],
   });
-  for (const { connectionId } of await markMatched(tx.db, [partner.id, seeker.id], roomId)) {
-    searchTopic.publish(tx, connectionId, { type: 'match.found', roomId });
-  }
+  const matched = await markMatched(tx.db, [partner.id, seeker.id], roomId);
+  announceOutcome(tx, matched, { type: 'match.found', roomId });
   return true;
 }
 

@@ -4,15 +4,13 @@ import type { Sweep } from '@/backend/jobs';
 import { inTransaction, type Platform } from '@/backend/platform';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@/domain/durations';
 
-import { searchTopic, takeSecondLook } from './service';
+import { announceOutcome, takeSecondLook } from './service';
 import { deleteRequestsMadeBefore, expireRequests, requestsDueSecondLook } from './store';
 
 const REQUEST_KEPT_MS = 30 * DAY_MS;
 
 async function expireSearches(tx: Platform): Promise<void> {
-  for (const { connectionId } of await expireRequests(tx.db, tx.clock.now())) {
-    searchTopic.publish(tx, connectionId, { type: 'match.expired' });
-  }
+  announceOutcome(tx, await expireRequests(tx.db, tx.clock.now()), { type: 'match.expired' });
 }
 
 export const enforceSearchDeadlines: Sweep = {

@@ -1,9 +1,14 @@
-import type { Platform } from '@/backend/platform';
+import { measuring, metrics, type Platform } from '@/backend/platform';
 
 import { accessEnded, erasingAccount, exportingAccount, personChanged } from '../accounts';
 import { blockAdded, blockLifted, findingContacts, gatheringEvidence, type Block } from '../safety';
 import { deleteMessagesWrittenBy, lastMessagesBetween, messagesWrittenBy } from './chat/store';
-import { deleteTracesOf, listedRoomsHostedBy, roomsVisitedBy } from './directory/store';
+import {
+  countLiveRooms,
+  deleteTracesOf,
+  listedRoomsHostedBy,
+  roomsVisitedBy,
+} from './directory/store';
 import { changeRoom } from './seats/change';
 import { giveUpSeats } from './seats/service';
 import { seatsOf } from './seats/store';
@@ -42,4 +47,6 @@ export const roomListeners = [
     await deleteTracesOf(tx.db, learnerId);
     await deleteMessagesWrittenBy(tx.db, learnerId);
   }),
+
+  measuring.listen(async ({ db }) => metrics.liveRooms.set(await countLiveRooms(db))),
 ];

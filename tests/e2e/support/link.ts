@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
 /** The network between one device and the server, as a TCP relay that a test can break. */
-export async function openLink(serverUrl) {
+export async function openLink(serverUrl, socketPath) {
   const { hostname, port } = new URL(serverUrl);
   const sockets = new Set();
   let state = 'up';
@@ -20,7 +20,7 @@ export async function openLink(serverUrl) {
 
   const relay = createServer({ noDelay: true }, (device) => {
     if (state === 'cut') return device.destroy();
-    const server = connect({ host: hostname, port, noDelay: true });
+    const server = connect({ host: hostname, port, path: socketPath, noDelay: true });
     forward(device, server);
     forward(server, device);
   });

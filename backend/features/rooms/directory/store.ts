@@ -76,6 +76,10 @@ export function listedRoomsHostedBy(db: Database, hostId: string): Promise<{ roo
     .where(and(isListed, eq(rooms.hostId, hostId)));
 }
 
+export function countLiveRooms(db: Database): Promise<number> {
+  return db.$count(rooms, eq(rooms.state, 'live'));
+}
+
 export function roomsVisitedBy(db: Database, userId: string) {
   const { roomId, joinedAt, leftAt } = roomMembers;
   return db
