@@ -1,4 +1,3 @@
-import type { Cancel } from '@/domain/clock';
 import { SECOND_MS } from '@/domain/durations';
 import type { LangCode } from '@/domain/languages';
 import type { Ports } from '@/lib/ports';
@@ -82,7 +81,7 @@ function openMicrophone(
 ) {
   const { clock } = ports;
   let words = '';
-  let stopWaiting: Cancel = clock.after(FIRST_WORD_WAIT_MS, () => end(null));
+  let stopWaiting = clock.after(FIRST_WORD_WAIT_MS, () => end(null));
   // For any less, the server would charge the answer as a typed one.
   const isPaidFor = new Promise<void>((resolve) =>
     clock.after(SECONDS_PER_TURN * SECOND_MS, resolve)

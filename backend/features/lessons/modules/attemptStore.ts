@@ -1,7 +1,8 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { findTurnsBegunBy } from '@/backend/features/tutor';
+import { aiMessages } from '@/backend/features/tutor/tables';
 import type { Attempt } from '@/schemas/lessons';
 
 import { lessonAttempts } from '../tables';
@@ -9,7 +10,7 @@ import { lessonAttempts } from '../tables';
 /** Any before these are still in History. */
 const MAX_ATTEMPTS_SHOWN = 100;
 
-export interface AttemptAtStep {
+interface AttemptAtStep {
   step: number;
   attempt: Attempt;
 }
@@ -19,6 +20,19 @@ export async function insertAttempt(
   attempt: typeof lessonAttempts.$inferInsert
 ): Promise<void> {
   await db.insert(lessonAttempts).values(attempt);
+}
+
+export async function hasAttempt(
+  db: Database,
+  moduleId: string,
+  clientId: string
+): Promise<boolean> {
+  const sent = await db
+    .select({ id: aiMessages.id })
+    .from(lessonAttempts)
+    .innerJoin(aiMessages, eq(aiMessages.id, lessonAttempts.messageId))
+    .where(and(eq(lessonAttempts.moduleId, moduleId), eq(aiMessages.clientId, clientId)));
+  return sent.length > 0;
 }
 
 /** Oldest first. */

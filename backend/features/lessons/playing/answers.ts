@@ -3,7 +3,7 @@ import { notFound, type Platform } from '@/backend/platform';
 import type { Profile } from '@/schemas/accounts';
 import type { Answer, Verdict } from '@/schemas/lessons';
 
-import { findAttempts, insertAttempt } from '../modules/attemptStore';
+import { hasAttempt, insertAttempt } from '../modules/attemptStore';
 import { requireModule } from '../modules/service';
 import { findSteps, lockModule, updateModule, type Module } from '../modules/store';
 import { readyAnswerTo, settle, verdictOn, wasMetered } from './rules';
@@ -16,10 +16,7 @@ const TYPED = { inputMode: 'typed', paidWith: 'message' } as const;
 export function answerStep(platform: Platform, learner: Profile, answer: Answer): Promise<Module> {
   // One at a time, so that the same seconds cannot pay for two answers.
   return withClaim(platform, { name: `lesson:${learner.id}:${answer.id}` }, async () => {
-    const earlier = await findAttempts(platform.db, answer.id);
-    const isRepeat = earlier.some(
-      ({ attempt }) => attempt.learnerLine.clientId === answer.clientId
-    );
+    const isRepeat = await hasAttempt(platform.db, answer.id, answer.clientId);
     if (!isRepeat) await judge(platform, learner, answer);
     return requireModule(platform, { id: answer.id, userId: learner.id });
   });
@@ -27,9 +24,12 @@ export function answerStep(platform: Platform, learner: Profile, answer: Answer)
 
 async function judge(platform: Platform, learner: Profile, answer: Answer): Promise<void> {
   const { clientId, text } = answer;
-  const sitting = await openSitting(platform, learner, answer);
+  const [sitting, steps] = await Promise.all([
+    openSitting(platform, learner, answer),
+    findSteps(platform.db, answer.id),
+  ]);
   const { module, session } = sitting;
-  const step = (await findSteps(platform.db, module.id))[answer.step];
+  const step = steps[answer.step];
   if (!step) throw notFound();
 
   await takeTurn(platform, learner, {

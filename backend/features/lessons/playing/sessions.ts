@@ -3,7 +3,8 @@ import { Refusal, type Platform } from '@/backend/platform';
 import type { Profile } from '@/schemas/accounts';
 import type { AtStep } from '@/schemas/lessons';
 
-import { updateModule, type Module } from '../modules/store';
+import { requireModule } from '../modules/service';
+import { updateModule, type Module, type ModuleKey } from '../modules/store';
 import { withModule } from './moves';
 import { isAt } from './rules';
 
@@ -13,18 +14,26 @@ export interface Sitting {
 }
 
 /** The session in which the step is played. A new one starts if the last has ended. */
-export function openSitting(
+export async function openSitting(
   platform: Platform,
   learner: Profile,
   { id, step }: AtStep
 ): Promise<Sitting> {
-  const userId = learner.id;
+  const module = await requireModule(platform, { id, userId: learner.id });
+  if (!isAt(module, step)) throw new Refusal('CONFLICT', 'lessons:refusals.otherStep');
+  return (await findSitting(platform, module)) ?? startSitting(platform, learner, module);
+}
 
-  return withModule(platform, { id, userId }, async (tx, module) => {
-    if (!isAt(module, step)) throw new Refusal('CONFLICT', 'lessons:refusals.otherStep');
+async function findSitting({ db }: Platform, module: Module): Promise<Sitting | undefined> {
+  const { sessionId: id, userId } = module;
+  const session = id && (await findSession(db, { id, userId }));
+  return session && !session.endedAt ? { module, session } : undefined;
+}
 
-    const latest = module.sessionId && (await findSession(tx.db, { id: module.sessionId, userId }));
-    if (latest && !latest.endedAt) return { module, session: latest };
+function startSitting(platform: Platform, learner: Profile, key: ModuleKey): Promise<Sitting> {
+  return withModule(platform, key, async (tx, module) => {
+    const startedMeanwhile = await findSitting(tx, module);
+    if (startedMeanwhile) return startedMeanwhile;
 
     const session = await startSessionFor(tx, learner, module);
     const changes = { sessionId: session.id, answeredSeconds: 0 };
