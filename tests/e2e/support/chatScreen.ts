@@ -9,7 +9,7 @@ export function chatScreen(page) {
     input,
     button,
     lines: page.getByRole('log'),
-    cards: page.getByRole('group', { name: 'Correction' }),
+    cards: page.getByRole('group', { name: 'Correction', exact: true }),
     /** Gives the session's id. */
     async open() {
       await page.goto('/chat');
