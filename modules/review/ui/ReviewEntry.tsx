@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeatureCard } from '@/components/FeatureCard';
@@ -22,7 +23,13 @@ export function ReviewEntry() {
   }
 
   const description = data && describe(data);
-  if (!description) return null;
+  const isShown = description !== undefined;
+  useEffect(() => {
+    // A browser fetches the screen's code now, as it may be offline by the time of the tap.
+    if (isShown) import('./cards/ReviewScreen').catch(() => {});
+  }, [isShown]);
+
+  if (!isShown) return null;
   return (
     <FeatureCard
       icon="albums-outline"

@@ -51,11 +51,16 @@ export function TopicCard({ roomId }: { roomId: string }) {
           {t(card.role ? 'topicCards.rolePlay' : 'topicCards.topic')}
         </Text>
         <Text selectable weight="semibold" tone="heading" lang={card.lang}>
-          {asText(card)}
+          {card.prompt}
         </Text>
+        {card.role !== null && (
+          <Text selectable variant="small" lang={card.lang}>
+            {card.role}
+          </Text>
+        )}
         {card.meaning && (
           <Text variant="caption" tone="neutral" lang={card.meaning.lang}>
-            {asText(card.meaning)}
+            {onOneLine(card.meaning)}
           </Text>
         )}
       </View>
@@ -71,8 +76,8 @@ export function TopicCard({ roomId }: { roomId: string }) {
   );
 }
 
-function asText({ prompt, role }: CardWords): string {
-  return role ? `${prompt}\n${role}` : prompt;
+function onOneLine({ prompt, role }: CardWords): string {
+  return role ? `${prompt} · ${role}` : prompt;
 }
 
 const useStyles = themedStyles(({ tones }) => ({
@@ -84,5 +89,5 @@ const useStyles = themedStyles(({ tones }) => ({
     borderRadius: radius.md,
     backgroundColor: tones.brand.tint,
   },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
 }));

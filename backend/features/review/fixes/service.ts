@@ -5,6 +5,7 @@ import {
   inTransaction,
   notFound,
   Refusal,
+  requireUnmuted,
   spendAllowance,
   type Platform,
   type RateLimit,
@@ -17,7 +18,6 @@ import type { Chat, FixChoice, PartnerFix, Suggestion } from '@/schemas/review';
 
 import { requireCourse } from '../../accounts';
 import { findFriendship } from '../../friends';
-import { requireUnmuted } from '../../safety';
 import { addMistakes } from '../cards/service';
 import { areAllActive, findCorrectable } from './messages';
 import * as store from './store';

@@ -21,6 +21,7 @@ interface QuestionProps {
 export function Question({ card, onVerdict }: QuestionProps) {
   const { t } = useTranslation(['review', 'common']);
   const { source, original, category, lang } = card;
+  const reveal = () => onVerdict({ kind: 'revealed' });
 
   return (
     <>
@@ -35,13 +36,9 @@ export function Question({ card, onVerdict }: QuestionProps) {
         <AnswerForm card={card} onVerdict={onVerdict} />
       </Card>
       <View style={styles.line}>
-        <Button
-          compact
-          variant="plain"
-          label={t('question.reveal')}
-          onPress={() => onVerdict({ kind: 'revealed' })}
-        />
-        <DismissButton correctionId={card.correctionId} source={source} />
+        <Button compact variant="plain" label={t('question.reveal')} onPress={reveal} />
+        {/* The card stays up, so that a double tap cannot dismiss the next one too. */}
+        <DismissButton correctionId={card.correctionId} source={source} onDismiss={reveal} />
       </View>
     </>
   );

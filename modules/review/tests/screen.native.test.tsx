@@ -1,0 +1,40 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createCallAudioStandIn } from '@/dev/stand-ins/callAudio';
+import { createRecogniserStandIn } from '@/dev/stand-ins/recogniser';
+import { createSpeakerStandIn } from '@/dev/stand-ins/speaker';
+import { DAY_MS, SECOND_MS } from '@/domain/durations';
+import { phoneForFile, press } from '@/tests/native/support/phone';
+import { clientOf } from '@/tests/support/client';
+
+const phone = phoneForFile();
+
+test('offline, a card is answered aloud and said back, and the background ends listening', async () => {
+  const { api, post } = clientOf('http://saywren.test', (await phone.addLearner()).token);
+  await api.billing.redeem.mutate((await post('/dev/receipt', { productId: 'instant' })).body);
+  const { id: sessionId } = await api.tutor.start.mutate({ kind: 'chat', lang: 'es' });
+  await api.tutor.send.mutate({ sessionId, clientId: 'first', text: 'Yo soy cansado' });
+  await post('/dev/clock', { advanceSeconds: DAY_MS / SECOND_MS });
+  const [recogniser, speaker] = [createRecogniserStandIn(), createSpeakerStandIn()];
+  phone.launch({
+    path: '/review',
+    ports: { recogniser, speaker, callAudio: createCallAudioStandIn() },
+  });
+  await screen.findByText('Yo soy cansado');
+  phone.cutLink();
+  await screen.findByText(/You’re offline/);
+
+  AppState.addEventListener.mockClear();
+  await press('Say it');
+  await waitFor(() => expect(recogniser.isListening()).toBe(true));
+  act(() => AppState.addEventListener.mock.calls.forEach(([, tell]) => tell('background')));
+  expect(recogniser.isListening()).toBe(false);
+
+  await press('Say it');
+  await waitFor(() => expect(recogniser.isListening()).toBe(true));
+  act(() => recogniser.hear('estoy cansado'));
+  expect(await screen.findByText('This card comes back in 3 days.')).toBeOnTheScreen();
+  expect(recogniser.isListening()).toBe(false);
+  await waitFor(() => expect(speaker.said).toMatchObject([{ text: 'Estoy cansado', lang: 'es' }]));
+});
