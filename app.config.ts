@@ -3,18 +3,14 @@ import 'tsx/cjs';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { gradients } from './config/theme';
-import { LANG_CODES } from './domain/languages';
+import { LANG_CODES, type LangCode } from './domain/languages';
+import { ALL_TEXTS } from './locales';
 import { withNotifications } from './native/withNotifications';
 
 const APP_ID = 'com.saywren.app';
 const [BRAND_GROUND] = gradients.green;
 
-const PERMISSION_TEXTS = {
-  microphone: 'Saywren uses the microphone so that Wren and your partners can hear you speak.',
-  speechRecognition:
-    'Saywren turns your speech into captions so that Wren can answer and correct it.',
-  photos: 'Saywren uses the photo that you choose as your profile picture.',
-};
+const PERMISSION_TEXTS = ALL_TEXTS.en.common.permissions;
 
 // Expo's template and some libraries ask for these, and nothing in the app needs them.
 const UNUSED_ANDROID_PERMISSIONS = [
@@ -61,6 +57,18 @@ const plugins: ExpoConfig['plugins'] = [
   ],
 ];
 
+/** Android words its own permission questions. */
+function nativeTexts(lang: LangCode) {
+  const { microphone, speechRecognition, photos } = ALL_TEXTS[lang].common.permissions;
+  return {
+    ios: {
+      NSMicrophoneUsageDescription: microphone,
+      NSSpeechRecognitionUsageDescription: speechRecognition,
+      NSPhotoLibraryUsageDescription: photos,
+    },
+  };
+}
+
 function setting(name: string): string | undefined {
   const value = process.env[name]?.trim();
   return value === '' ? undefined : value;
@@ -102,6 +110,7 @@ export const appConfig: ExpoConfig = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  locales: Object.fromEntries(LANG_CODES.map((lang) => [lang, nativeTexts(lang)])),
   plugins,
   extra: {
     serverUrl: serverOrigin(),

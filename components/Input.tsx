@@ -1,10 +1,10 @@
 import { useState, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { radius, space } from '@/config/theme';
 import type { LangCode } from '@/domain/languages';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useInterfaceLang } from '@/state/interfaceLang';
 
 import { fontStyle } from './typography';
 
@@ -22,7 +22,7 @@ const growWithText: object | undefined = Platform.select({ web: { fieldSizing: '
 export function Input({ lang, invalid, style, onFocus, onBlur, ...rest }: InputProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const { i18n } = useTranslation();
+  const { lang: interfaceLang } = useInterfaceLang();
   const [isFocused, setFocused] = useState(false);
 
   return (
@@ -41,7 +41,7 @@ export function Input({ lang, invalid, style, onFocus, onBlur, ...rest }: InputP
       }}
       style={[
         styles.input,
-        fontStyle(lang ?? i18n.language, 'body'),
+        fontStyle(lang ?? interfaceLang, 'body'),
         rest.multiline && [styles.multiline, growWithText],
         isFocused && styles.focused,
         invalid && styles.invalid,

@@ -1,10 +1,10 @@
 import { createContext, use, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Theme, Tone } from '@/config/theme';
 import type { LangCode } from '@/domain/languages';
 import { useTheme } from '@/hooks/useTheme';
+import { useInterfaceLang } from '@/state/interfaceLang';
 
 import { fontStyle, type TextVariant, type TextWeight } from './typography';
 
@@ -53,7 +53,7 @@ export function Text(props: TextProps) {
     ...rest
   } = props;
   const theme = useTheme();
-  const { i18n } = useTranslation();
+  const { lang: interfaceLang } = useInterfaceLang();
   const look = useMemo(() => ({ variant, weight, tone, lang }), [variant, weight, tone, lang]);
 
   return (
@@ -63,7 +63,7 @@ export function Text(props: TextProps) {
         accessibilityLanguage={lang}
         {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
         style={[
-          fontStyle(lang ?? i18n.language, variant, weight),
+          fontStyle(lang ?? interfaceLang, variant, weight),
           { color: toneColor(theme, tone) },
           centered && { textAlign: 'center' },
           style,

@@ -1,5 +1,5 @@
+export { useDeviceSync } from './data/deviceSync';
 export { useSaveProfile, useSetPreferences } from './data/profileChanges';
-export { useTimezoneSync } from './data/timezone';
 export type { ProfileDraft } from './logic/profileDraft';
 export { InterestsField } from './ui/fields/InterestsField';
 export { LearningField } from './ui/fields/LearningField';

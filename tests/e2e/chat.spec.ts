@@ -3,6 +3,7 @@ import { buy } from '@/tests/support/credits';
 
 import { expect, expectAccessible, test as base } from './support';
 import { chatScreen } from './support/chatScreen';
+import { presetInterfaceLang } from './support/interfaceLang';
 
 const test = base.extend({
   async chat({ page, learner }, provide) {
@@ -155,6 +156,8 @@ test.describe('on a small phone that is set to Chinese', () => {
     viewport: { width: 320, height: 568 },
     profile: { learning: [{ lang: 'ja', level: 'A2' }] },
   });
+
+  test.beforeEach(({ page }) => presetInterfaceLang(page, 'en'));
 
   test('a Japanese chat is drawn as Japanese, and stays in view', async ({ page, chat }) => {
     const inJapanese = chat.lines.locator('[lang=ja]');

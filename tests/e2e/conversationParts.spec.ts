@@ -2,10 +2,12 @@ import { buy } from '@/tests/support/credits';
 
 import { expect, test } from './support';
 import { chatScreen } from './support/chatScreen';
+import { presetInterfaceLang } from './support/interfaceLang';
 
 // The message list and the composer, which every kind of chat shares, as Tutor Chat uses them.
 test.use({ locale: 'zh-CN', profile: { learning: [{ lang: 'ja', level: 'A2' }] } });
 test.beforeEach(async ({ page, learner }) => {
+  await presetInterfaceLang(page, 'en');
   await buy(learner);
   await chatScreen(page).open();
 });

@@ -6,7 +6,7 @@ import { api, trpc } from '@/state/server';
 import { setProfile } from '@/state/session';
 
 import type { ProfileDraft } from '../logic/profileDraft';
-import { deviceTimezone } from './timezone';
+import { deviceTimezone } from './deviceSync';
 
 export function useSaveProfile() {
   const profile = useProfile();

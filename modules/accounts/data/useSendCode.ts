@@ -1,19 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useTranslation } from 'react-i18next';
 
-import { langSchema } from '@/schemas/common';
+import { useInterfaceLang } from '@/state/interfaceLang';
 
 import { requestCode } from './signInCalls';
 
 export function useSendCode() {
-  const { i18n } = useTranslation();
+  const { lang: interfaceLang } = useInterfaceLang();
   return useMutation({
-    mutationFn: (email: string) =>
-      requestCode({
-        email,
-        attemptId: randomUUID(),
-        interfaceLang: langSchema.parse(i18n.language),
-      }),
+    mutationFn: (email: string) => requestCode({ email, attemptId: randomUUID(), interfaceLang }),
   });
 }

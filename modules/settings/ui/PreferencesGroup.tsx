@@ -8,11 +8,14 @@ import { space } from '@/config/theme';
 import { NotificationsRow } from '@/modules/friends';
 import { APPEARANCES, setAppearance, useAppearance } from '@/state/appearance';
 
+import { InterfaceLangRow } from './InterfaceLangRow';
+
 export function PreferencesGroup() {
   const { t } = useTranslation('settings');
   return (
     <ListGroup title={t('groups.preferences')}>
       <NotificationsRow />
+      <InterfaceLangRow />
       <AppearanceRow />
     </ListGroup>
   );

@@ -14,6 +14,7 @@ import { useSession } from '@/state/session';
 
 import { holdLinks } from '../data/heldLink';
 import { runSession } from '../data/sessionLifecycle';
+import { useTextsReady } from '../data/useTextsReady';
 
 void holdSplash();
 
@@ -21,7 +22,8 @@ void holdSplash();
 export function Providers({ ports, children }: { ports: Ports; children: ReactNode }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isRestored = useSession(({ status }) => status !== 'restoring');
-  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+  const areTextsReady = useTextsReady();
+  const isReady = isRestored && areTextsReady && (areFontsLoaded || fontError !== null);
 
   useEffect(() => cancelAll(holdLinks(), runSession(ports)), [ports]);
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useTimezoneSync } from '@/modules/accounts';
+import { useDeviceSync } from '@/modules/accounts';
 import { useCreditSync } from '@/modules/billing';
 import { FriendsProvider } from '@/modules/friends';
 import { BadgeCelebration, useProgressSync } from '@/modules/progress';
@@ -14,7 +14,7 @@ import { ConnectionNotice } from './ConnectionNotice';
 /** Frames every route under `app/(app)`, and holds what runs for as long as someone is inside. */
 export function SignedInLayout() {
   useFollowHeldLink();
-  useTimezoneSync();
+  useDeviceSync();
   useCreditSync();
   useProgressSync();
   useReviewNotice();
