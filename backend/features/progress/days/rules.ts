@@ -1,3 +1,6 @@
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+
+import { DAY_MS } from '@/domain/durations';
 import {
   STREAK_MIN_MESSAGES,
   STREAK_MIN_SECONDS,
@@ -7,6 +10,14 @@ import {
 
 import type { PracticeDay } from '../tables';
 import { daysAfter, startOf, type LocalDate } from './calendar';
+
+// A flight over the date line skips half a date or more, and spends the rest of it in the air.
+const DATE_LINE_JUMP_MS = DAY_MS / 2;
+
+interface LocalDay {
+  date: LocalDate;
+  timezone: string;
+}
 
 export function secondsOf(day: Practice): number {
   return day.aiSeconds + day.peerSeconds;
@@ -24,27 +35,30 @@ export function stillNeeded(day: Practice): ProgressSummary['todayNeeds'] {
   };
 }
 
-/**
- * The streak that the last counted day hands on to `date`: all of it, unless a full day lies
- * between them. A date that a journey east shortened, or skipped, is not a full day.
- */
-export function streakCarriedTo(
-  date: LocalDate,
-  timezone: string,
-  lastCounted: PracticeDay | undefined
-): number {
-  if (!lastCounted) return 0;
+/** No full day lies between the two, by either of the clocks that the learner has lived by. */
+function follows(earlier: PracticeDay, { date, timezone }: LocalDay, now: Date): boolean {
+  const isNextDate = date <= daysAfter(earlier.date, 1);
+  const isNextDateByOldClock = now < earlier.nextDayEndsAt;
+  const skippedMs = differenceInMilliseconds(earlier.nextDayEndsAt, startOf(date, timezone));
 
-  const isUnbroken =
-    date <= daysAfter(lastCounted.date, 1) || startOf(date, timezone) < lastCounted.nextDayEndsAt;
-  return isUnbroken ? lastCounted.streak : 0;
+  return isNextDate || isNextDateByOldClock || skippedMs >= DATE_LINE_JUMP_MS;
+}
+
+export function streakOn(today: LocalDay, lastCounted: PracticeDay | undefined, now: Date): number {
+  return lastCounted && follows(lastCounted, today, now) ? lastCounted.streak : 0;
 }
 
 /** Gives each of the counted `days`, oldest first, its streak. `before` is the one before them. */
-export function numberStreaks(before: PracticeDay | undefined, days: PracticeDay[]): PracticeDay[] {
+export function numberStreaks(
+  before: PracticeDay | undefined,
+  days: PracticeDay[],
+  now: Date
+): PracticeDay[] {
   const numbered: PracticeDay[] = [];
   for (const day of days) {
-    const carried = streakCarriedTo(day.date, day.timezone, numbered.at(-1) ?? before);
+    const previous = numbered.at(-1) ?? before;
+    // A day that once continued a streak does so for good, however late it is numbered again.
+    const carried = previous && day.streak > 1 ? previous.streak : streakOn(day, previous, now);
     numbered.push({ ...day, streak: carried + 1 });
   }
   return numbered;

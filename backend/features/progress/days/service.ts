@@ -6,7 +6,7 @@ import type { Practice, Standing } from '@/schemas/progress';
 import { countBestStreak, countTowardBadges } from '../badges/service';
 import { changeProgress } from '../lock';
 import { dateAt, daysAfter, splitAtMidnight, startOf, type LocalDate } from './calendar';
-import { countsTowardStreak, numberStreaks, secondsOf, streakCarriedTo } from './rules';
+import { countsTowardStreak, numberStreaks, secondsOf, streakOn } from './rules';
 import * as store from './store';
 
 const NO_PRACTICE: Practice = { aiSeconds: 0, peerSeconds: 0, aiMessages: 0 };
@@ -22,9 +22,10 @@ interface PracticeDone {
 }
 
 export async function todayOf({ db, clock }: Platform, { id, timezone }: Profile) {
-  const date = dateAt(clock.now(), timezone);
+  const now = clock.now();
+  const date = dateAt(now, timezone);
   const { today, lastCounted } = await store.findTodayAndLastCounted(db, id, date);
-  return { practice: today ?? NO_PRACTICE, streak: streakCarriedTo(date, timezone, lastCounted) };
+  return { practice: today ?? NO_PRACTICE, streak: streakOn({ date, timezone }, lastCounted, now) };
 }
 
 export async function standingOf(platform: Platform, learner: Profile): Promise<Standing> {
@@ -50,7 +51,7 @@ function asDays({ id, timezone }: Profile, done: PracticeDone, endedAt: Date) {
 async function countDay(tx: Platform, learnerId: string, date: LocalDate): Promise<void> {
   const before = await store.findCountedDayBefore(tx.db, learnerId, date);
   const since = await store.findDays(tx.db, learnerId, date);
-  const numbered = numberStreaks(before, since.filter(countsTowardStreak));
+  const numbered = numberStreaks(before, since.filter(countsTowardStreak), tx.clock.now());
 
   await store.saveStreaks(tx.db, numbered);
   await countBestStreak(tx, learnerId, Math.max(...numbered.map((day) => day.streak)));

@@ -54,26 +54,30 @@ test('each second of practice lands in the day in which it began', () => {
   );
 });
 
-/** No full day lies between if the later one began while the earlier zone still had the day after. */
-function follows(earlier, later) {
+/** The day between is missed once both clocks are past it, unless half of it or more was skipped. */
+function follows(earlier, later, countedMs) {
   let startMs = later.ms;
   while (dayIn(later.zone, startMs - 15 * MINUTE_MS) === later.day) startMs -= 15 * MINUTE_MS;
-  return Math.min(later.day, dayIn(earlier.zone, startMs)) <= earlier.day + 1;
+  const byOldClock = [countedMs, startMs + 12 * HOUR_MS - 1].map((ms) => dayIn(earlier.zone, ms));
+  return Math.min(later.day, ...byOldClock) <= earlier.day + 1;
 }
 
 /** Counts back from today through every visit that was ever made. */
 function plainStreak(visits, now) {
   const on = (day) => visits.filter((visit) => visit.day === day);
+  const fifthMessageOn = (day) => on(day).flatMap((visit) => Array(visit.messages).fill(visit))[4];
   const countedDays = [...new Set(visits.map(({ day }) => day))]
-    .filter((day) => on(day).reduce((sum, visit) => sum + visit.messages, 0) >= 5)
+    .filter(fifthMessageOn)
     .sort((a, b) => b - a);
 
   let streak = 0;
   let firstAfter = now;
+  let countedMs = now.ms;
   for (const day of countedDays) {
-    if (!on(day).some((visit) => follows(visit, firstAfter))) break;
+    if (!on(day).some((visit) => follows(visit, firstAfter, countedMs))) break;
     streak += 1;
     [firstAfter] = on(day);
+    countedMs = fifthMessageOn(day).ms;
   }
   return streak;
 }

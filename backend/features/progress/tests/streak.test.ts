@@ -86,3 +86,26 @@ test.each([
 
   expect(await ana.streakAt(moment)).toBe(streak);
 });
+
+test.each([
+  ['Europe/Berlin', '2027-03-03T12:00+01:00'],
+  ['Asia/Kolkata', '2027-03-03T12:00+05:30'],
+])('a missed Tuesday is not excused by a move from London to %s', async (zone, wednesday) => {
+  const ana = await travellerIn(server, 'Europe/London');
+  await ana.practise('2027-03-01T12:00Z');
+  await ana.moveTo(zone);
+
+  expect(await ana.streakAt(wednesday)).toBe(0);
+  await ana.practise(wednesday);
+  expect(await ana.streakAt(wednesday)).toBe(1);
+});
+
+test('a move east takes no time away: the day lasts until it is over by the old clock', async () => {
+  const ana = await travellerIn(server, 'Europe/London');
+  await ana.practise('2027-03-01T12:00Z');
+  await ana.moveTo('Asia/Tokyo');
+
+  expect(await ana.streakAt('2027-03-03T08:00+09:00')).toBe(1);
+  await ana.practise('2027-03-03T08:00+09:00');
+  expect(await ana.streakAt('2027-03-04T20:00+09:00')).toBe(2);
+});
