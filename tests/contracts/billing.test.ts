@@ -5,6 +5,7 @@ import { systemClock } from '@/domain/clock';
 import { DAY_MS } from '@/domain/durations';
 import { PRODUCT_IDS } from '@/domain/plans';
 import { createClients } from '@/lib/api';
+import { buy } from '@/tests/support/credits';
 import { serverForFile } from '@/tests/support/serverForFile';
 
 const server = serverForFile();
@@ -20,6 +21,7 @@ async function standInCustomer() {
   });
 
   return {
+    learner,
     billing: createStandInBilling(http),
     receipts: standInReceipts,
     endPurchasesAs: (answer) => learner.post('/dev/store/controls', { answer }),
@@ -93,4 +95,20 @@ describe.each([['the stand-in store', standInCustomer]])('%s', (_name, newCustom
     await passAWeek();
     expect(await billing.currentEntitlements()).toEqual([]);
   });
+});
+
+test('the stand-in store renews a plan that was bought before it started', async () => {
+  const { learner, billing, passAWeek } = await standInCustomer();
+  await buy(learner, 'plus_week');
+  const redeemLatest = async () => {
+    const [{ receipt }] = await billing.currentEntitlements();
+    return learner.api.billing.redeem.mutate({ receipt });
+  };
+
+  expect((await redeemLatest()).payments).toHaveLength(1);
+  await passAWeek();
+
+  const renewed = await redeemLatest();
+  expect(renewed.payments).toHaveLength(2);
+  expect(renewed).toMatchObject({ messages: 300, entitlement: { active: true } });
 });

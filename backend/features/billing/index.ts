@@ -15,3 +15,4 @@ export { secondsToTalk, spendSeconds } from './ledger/seconds';
 export { validityFrom } from './purchases/rules';
 export { grantPack, redeemReceipt } from './purchases/service';
 export { billingRouter } from './router';
+export { summariseBilling } from './summary';

@@ -4,9 +4,10 @@ import { validityFrom } from '@/backend/features/billing';
 import type { Clock } from '@/domain/clock';
 import { isPlan, isUpgrade, PRODUCT_IDS, type PlanId, type ProductId } from '@/domain/plans';
 import type { PurchaseOutcome, StoreProduct, StorePurchase } from '@/lib/ports/billing';
+import type { BillingSummary } from '@/schemas/billing';
 
 import { CURRENCIES, priceOf } from './prices';
-import { issueReceipt } from './receipts';
+import { issueReceipt, receiptOf } from './receipts';
 
 export const controlsSchema = z.object({
   /** How purchases end. */
@@ -40,6 +41,18 @@ export class StoreAccount {
     private readonly clock: Clock,
     private readonly timezone: string
   ) {}
+
+  /** Takes on a plan that was bought before this store was started, so that it renews here. */
+  resume({ entitlement, payments }: BillingSummary): void {
+    if (!entitlement.active) return;
+    const { product: plan, renewsAt } = entitlement;
+    const payment = payments.find(({ product }) => product === plan);
+    if (!payment) return;
+
+    const receipt = receiptOf(payment);
+    this.charges.push({ productId: plan, receipt, isFinished: true });
+    this.subscription = { plan, nextPlan: plan, receipt, endsAt: new Date(renewsAt) };
+  }
 
   products(): StoreProduct[] {
     const { currency } = this.controls;

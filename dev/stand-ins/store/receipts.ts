@@ -22,10 +22,14 @@ function signed(payload: string): string {
   return `${payload}.${createHmac('sha256', SIGNING_KEY).update(payload).digest('base64url')}`;
 }
 
+export function receiptOf(charge: z.input<typeof chargeSchema>): string {
+  return signed(Buffer.from(JSON.stringify(charge)).toString('base64url'));
+}
+
 /** The receipt of a new charge. */
 export function issueReceipt(product: ProductId, at: Date, currency: Currency = 'USD'): string {
-  const charge = { storeTxnId: `dev-${randomUUID()}`, product, at, ...priceOf(product, currency) };
-  return signed(Buffer.from(JSON.stringify(charge)).toString('base64url'));
+  const storeTxnId = `dev-${randomUUID()}`;
+  return receiptOf({ storeTxnId, product, at, ...priceOf(product, currency) });
 }
 
 export const standInReceipts: Receipts = {

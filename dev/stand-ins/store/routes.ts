@@ -2,10 +2,13 @@ import { Hono, type Context } from 'hono';
 import * as z from 'zod';
 
 import { loginOfRequest } from '@/backend/features/accounts';
+import { summariseBilling } from '@/backend/features/billing';
 import { readBody } from '@/backend/middleware/body';
 import type { HttpEnv } from '@/backend/middleware/requestScope';
+import type { Platform } from '@/backend/platform';
 import { requireSignedIn } from '@/backend/platform/access';
 import { PRODUCT_IDS } from '@/domain/plans';
+import type { Profile } from '@/schemas/accounts';
 import { redeemSchema } from '@/schemas/billing';
 
 import { controlsSchema, StoreAccount } from './account';
@@ -13,18 +16,24 @@ import { issueReceipt } from './receipts';
 
 const orderSchema = z.object({ productId: z.enum(PRODUCT_IDS) });
 
+async function openAccount(platform: Platform, learner: Profile): Promise<StoreAccount> {
+  const account = new StoreAccount(platform.clock, learner.timezone);
+  account.resume(await summariseBilling(platform, learner.id));
+  return account;
+}
+
 /** The stand-in store. It lives in the dev server so that plans renew by the server's clock. */
 export function createStoreRoutes(): Hono<HttpEnv> {
   const routes = new Hono<HttpEnv>();
-  const accounts = new Map<string, StoreAccount>();
+  const accounts = new Map<string, Promise<StoreAccount>>();
 
   async function accountOf(c: Context<HttpEnv, string>): Promise<StoreAccount> {
     const platform = c.get('platform');
     const login = await loginOfRequest(platform, c.req);
-    const { id, timezone } = requireSignedIn(login?.profile);
+    const learner = requireSignedIn(login?.profile);
 
-    const account = accounts.get(id) ?? new StoreAccount(platform.clock, timezone);
-    accounts.set(id, account);
+    const account = accounts.get(learner.id) ?? openAccount(platform, learner);
+    accounts.set(learner.id, account);
     return account;
   }
 
