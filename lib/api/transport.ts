@@ -54,12 +54,21 @@ export function createTransport(options: TransportOptions): Transport {
     }
   }
 
+  /** Not even an error comes back, since its handler may save the last account's text as a draft. */
+  function dropIfReplaced(sentToken: string | null): Promise<never> | undefined {
+    const token = options.readToken();
+    const isReplaced = sentToken !== null && token !== null && token !== sentToken;
+    return isReplaced ? new Promise(() => {}) : undefined;
+  }
+
   return async (url, request) => {
     const token = options.readToken();
     const headers = new Headers(request.headers);
     if (token) headers.set('Authorization', `Bearer ${token}`);
 
-    const answer = await fetchInTime(url, { ...request, headers });
+    const answer = await fetchInTime(url, { ...request, headers }).finally(() =>
+      dropIfReplaced(token)
+    );
     options.onAnswer(answer.status, token);
     if (answer.ok) return answer;
 

@@ -31,6 +31,8 @@ export function keepOfflineCache(clock: Clock): Cancel {
     saved.set({ appVersion, answers: takeSnapshot(queryClient) }).catch(() => {});
   }
 
+  // An answer to the last account may have come in since it signed out.
+  queryClient.removeQueries();
   restoreSnapshot(queryClient, saved.get().answers);
   const leaving = AppState.addEventListener('change', saveChanges);
   const stopWatching = queryClient.getQueryCache().subscribe((event) => {
