@@ -1,4 +1,5 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
 
 import { MINUTE_MS } from '@/domain/durations';
 
@@ -17,9 +18,13 @@ function amendRoom(seating: Seating, changes: Partial<RoomRow>): Seating {
   return { ...seating, room: { ...seating.room, ...changes } };
 }
 
+// As of each one's deadline, however late this runs, so that the next deadline is right too.
 const heldSeatsLapse: Rule = (seating, now) => {
   const overdue = seated(seating).filter((stay) => hasPassed(stay.heldUntil, now));
-  return unseat(seating, overdue, 'dropped', now);
+  return overdue.reduce(
+    (current, stay) => unseat(current, [stay], 'dropped', stay.heldUntil ?? now),
+    seating
+  );
 };
 
 // To the one who was blocked, this looks like any other goodbye.
@@ -49,10 +54,14 @@ const earliestMemberInherits: Rule = (seating, now) => {
   return amendRoom(seating, { hostId: heir?.userId ?? hostId, hostHeldUntil: null });
 };
 
+function emptySince({ room, stays }: Seating): Date {
+  return max([room.createdAt, ...stays.flatMap(({ leftAt }) => leftAt ?? [])]);
+}
+
 const emptyRoomCloses: Rule = (seating, now) => {
   if (seated(seating).length > 0) return amendRoom(seating, { state: 'live', closesAt: null });
 
-  const closesAt = seating.room.closesAt ?? addMilliseconds(now, EMPTY_ROOM_MS);
+  const closesAt = seating.room.closesAt ?? addMilliseconds(emptySince(seating), EMPTY_ROOM_MS);
   return amendRoom(seating, { state: hasPassed(closesAt, now) ? 'closed' : 'open', closesAt });
 };
 

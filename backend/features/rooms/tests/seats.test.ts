@@ -98,6 +98,18 @@ describe('coming and going', () => {
     expect(await refusalToJoin(ana, randomUUID())).toBe('unavailable');
   });
 
+  test('the 2 minutes run from when the last seat lapsed, however late that is noticed', async () => {
+    const [ana, ben] = await people(2);
+    const roomId = await gather(ana, ben);
+    await drop(ana, ben);
+    await leave(ben, roomId);
+
+    await pass(139);
+    expect(await listed(ben, roomId)).toMatchObject({ state: 'open' });
+    await pass(1);
+    expect(await listed(ben, roomId)).toBeUndefined();
+  });
+
   test('a 1:1 room ends for both when one leaves', async () => {
     const [ana, ben] = await people(2);
     const roomId = await pairUp(ana, ben);
