@@ -1,13 +1,12 @@
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { and, eq, gt, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { DAY_MS, SECOND_MS } from '@/domain/durations';
 
-import { UNVOUCHED_MS } from '../rooms';
 import { blockedEitherWay, metSince, reportedEitherWay } from '../safety';
 import { lanesToLookIn } from './lanes';
-import { isWaiting } from './store';
+import { isOnOffer } from './store';
 import { matchPlaces, matchRequests, type RequestRow } from './tables';
 
 /** Two who met in the last day are paired only when both have waited this long for someone else. */
@@ -22,9 +21,7 @@ function mayMeet({ userId, createdAt }: RequestRow, now: Date): SQL | undefined 
     createdAt <= waitedSince ? lte(matchRequests.createdAt, waitedSince) : undefined;
 
   return and(
-    isWaiting,
-
-    gt(matchRequests.seenAt, subMilliseconds(now, UNVOUCHED_MS)),
+    isOnOffer(now),
     ne(matchRequests.userId, userId),
     not(blockedEitherWay(userId, matchRequests.userId)),
     not(reportedEitherWay(userId, matchRequests.userId)),

@@ -1,3 +1,4 @@
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { and, count, eq, gt, inArray, isNotNull, lte, ne, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
@@ -5,11 +6,17 @@ import { onlyRow } from '@/backend/db/rows';
 import type { LangCode } from '@/domain/languages';
 import { WAITING_COUNT_MAX } from '@/schemas/matching';
 
+import { UNVOUCHED_MS } from '../rooms';
 import { matchPlaces, matchRequests, type RequestRow } from './tables';
 
 type Ending = Pick<RequestRow, 'state'> & { roomId?: string };
 
-export const isWaiting = eq(matchRequests.state, 'waiting');
+const isWaiting = eq(matchRequests.state, 'waiting');
+
+/** Waiting, on a connection that a server has vouched for lately. */
+export function isOnOffer(now: Date): SQL | undefined {
+  return and(isWaiting, gt(matchRequests.seenAt, subMilliseconds(now, UNVOUCHED_MS)));
+}
 
 /** For statements over many requests, which must not wait for a match that holds some of them. */
 function isUnlockedAnd(db: Database, condition: SQL): SQL {
@@ -74,7 +81,7 @@ export function requestsDueSecondLook(db: Database, now: Date): Promise<RequestR
   return db
     .select()
     .from(matchRequests)
-    .where(and(isWaiting, lte(matchRequests.secondLookAt, now)))
+    .where(and(isOnOffer(now), lte(matchRequests.secondLookAt, now)))
     .orderBy(matchRequests.ticket);
 }
 
@@ -103,19 +110,12 @@ export async function roomFoundFor(db: Database, userId: string, clientId: strin
 
 export async function countOthersWaiting(
   db: Database,
-  { userId, lang, seenSince }: { userId: string; lang: LangCode; seenSince: Date }
+  { userId, lang, now }: { userId: string; lang: LangCode; now: Date }
 ): Promise<{ count: number }> {
   const others = db
     .select({ id: matchRequests.id })
     .from(matchRequests)
-    .where(
-      and(
-        isWaiting,
-        eq(matchRequests.lang, lang),
-        gt(matchRequests.seenAt, seenSince),
-        ne(matchRequests.userId, userId)
-      )
-    )
+    .where(and(isOnOffer(now), eq(matchRequests.lang, lang), ne(matchRequests.userId, userId)))
     .limit(WAITING_COUNT_MAX)
     .as('others');
   return onlyRow(await db.select({ count: count() }).from(others));
