@@ -105,6 +105,15 @@ describe('who is paired', () => {
     expect(await roomFound(ana)).toBe(await roomFound(ben));
   });
 
+  test('two who met today are paired also when the 5 s are noticed late', async () => {
+    const [ana, ben] = await people(2);
+    await gather(ana, ben);
+    await ask(ana);
+    await ask(ben);
+    await pass(20);
+    expect([await isMatched(ana), await isMatched(ben)]).toEqual([true, true]);
+  });
+
   test('a new face comes before someone met today, and a day later nobody is passed over', async () => {
     const [ana, ben, stranger] = await people(3);
     const roomId = await gather(ana, ben);
@@ -183,6 +192,18 @@ describe('how a search ends', () => {
 
     expect([await isMatched(ben), await othersWaiting(ben)]).toEqual([false, 0]);
     await frozen.stop();
+  });
+
+  test('an auto-mute ends it, and says why', async () => {
+    const [ana, ben] = await people(2);
+    await ask(ana, { clientId: 'search-1' });
+    await changeProfile(east.platform, ana.id, () => ({ isMuted: true }));
+    await ask(ben);
+
+    expect(await isMatched(ben)).toBe(false);
+    expect(await received(ana, 'refused')).toMatchObject([
+      { clientId: 'search-1', reason: 'safety:refusals.muted' },
+    ]);
   });
 
   test('a second device takes the search over, and is not paired with the first', async () => {
