@@ -16,9 +16,10 @@ import type { Person } from '@/schemas/accounts';
 
 import { partnerIn } from '../../logic/members';
 import type { Presence, Visit } from '../../logic/visit';
-import { ChatComposer, ChatLog } from './Chat';
 import { Controls } from './Controls';
 import { PartnerIntro } from './PartnerIntro';
+import { RoomComposer } from './RoomComposer';
+import { RoomLog } from './RoomLog';
 import { RoomNotice } from './RoomNotice';
 import { SpeakerGrid } from './SpeakerGrid';
 
@@ -43,10 +44,10 @@ export function Conversation(props: ConversationProps) {
       right={<ElapsedTime since={enteredAt} />}
       backTo="/rooms"
       scroll={false}
-      footer={<ChatComposer chat={chat} room={room} />}
+      footer={<RoomComposer chat={chat} room={room} />}
     >
       <Stage {...props} />
-      <ChatLog
+      <RoomLog
         chat={chat}
         roomId={room.id}
         lang={room.lang}

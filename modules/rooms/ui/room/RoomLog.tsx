@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 
 import { Avatar } from '@/components/Avatar';
 import { Bubble } from '@/components/Bubble';
-import { Composer } from '@/components/Composer';
 import { MessageList } from '@/components/MessageList';
 import { RefusedMessage } from '@/components/RefusedMessage';
 import { Text } from '@/components/Text';
@@ -16,12 +15,11 @@ import { useNameOf } from '@/hooks/useNameOf';
 import { useProfile } from '@/hooks/useProfile';
 import { Correctable } from '@/modules/review';
 import type { Person } from '@/schemas/accounts';
-import { ROOM_MESSAGE_MAX, type Room, type RoomMessage } from '@/schemas/rooms';
-import { useDraft } from '@/state/drafts';
+import type { RoomMessage } from '@/schemas/rooms';
 
 import type { ChatLine, RoomChat } from '../../logic/chat';
 
-interface ChatLogProps {
+interface RoomLogProps {
   chat: RoomChat;
   roomId: string;
   lang: LangCode;
@@ -29,7 +27,7 @@ interface ChatLogProps {
   onChooseAuthor?: (person: Person) => void;
 }
 
-export function ChatLog({ chat, roomId, lang, onChooseAuthor }: ChatLogProps) {
+export function RoomLog({ chat, roomId, lang, onChooseAuthor }: RoomLogProps) {
   const { t } = useTranslation('rooms');
   const learnerId = useProfile().id;
   const lines = useStore(chat.lines);
@@ -72,7 +70,7 @@ export function ChatLog({ chat, roomId, lang, onChooseAuthor }: ChatLogProps) {
   );
 }
 
-function TheirLine(props: Omit<ChatLogProps, 'chat' | 'roomId'> & { message: RoomMessage }) {
+function TheirLine(props: Omit<RoomLogProps, 'chat' | 'roomId'> & { message: RoomMessage }) {
   const {
     message: { sender, text },
     lang,
@@ -113,29 +111,6 @@ function Delivery({ line, chat }: { line: Exclude<ChatLine, RoomMessage>; chat: 
       refusal={line.refusal}
       onDiscard={() => chat.discard(line.clientId)}
       onRetry={() => chat.send(line.text, line.clientId)}
-    />
-  );
-}
-
-export function ChatComposer({ chat, room }: { chat: RoomChat; room: Room }) {
-  const { t } = useTranslation('rooms');
-  const { isMuted } = useProfile();
-  const [draft, setDraft] = useDraft(`room:${room.id}`);
-
-  function send(text: string) {
-    chat.send(text);
-    setDraft('');
-  }
-
-  return (
-    <Composer
-      value={draft}
-      onChangeText={setDraft}
-      onSend={send}
-      maxCharacters={ROOM_MESSAGE_MAX}
-      placeholder={t('chat.placeholder')}
-      lang={room.lang}
-      disabled={isMuted}
     />
   );
 }
