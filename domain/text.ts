@@ -4,6 +4,8 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 const UNPRINTABLE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
 const ONLY_INVISIBLE = /^[\s\p{Cf}]*$/u;
 
+export const FINAL_FULL_STOP = /\s*[.。।]$/;
+
 /** Counts as people do: a family emoji, or a letter with its marks, is one character. */
 export function countCharacters(text: string): number {
   return countGraphemes(text);

@@ -1,4 +1,5 @@
 import { isSameAnswer, normalizeAnswer } from '@/domain/answers';
+import { FINAL_FULL_STOP } from '@/domain/text';
 import type { ReviewCard } from '@/schemas/review';
 import type { InputMode } from '@/schemas/tutor';
 
@@ -6,7 +7,6 @@ import type { InputMode } from '@/schemas/tutor';
 const APOSTROPHES = /[’‘´`ʼ]/g;
 const QUOTES = /[“”„«»]/g;
 const DASHES = /[‐–—]/g;
-const FINAL_FULL_STOP = /\s*[.。।]$/;
 const WORD = /[\p{L}\p{M}]+/gu;
 
 type Mistake = Pick<ReviewCard, 'original' | 'corrected' | 'source'>;

@@ -1,11 +1,10 @@
 import { isSameAnswer } from '@/domain/answers';
-import { tidyLine } from '@/domain/text';
+import { FINAL_FULL_STOP, tidyLine } from '@/domain/text';
 import type { Correction } from '@/schemas/corrections';
 
 import type { LearnerContext } from './learner';
 import { toPlainText } from './plainText';
 
-const FINAL_FULL_STOP = /\s*[.。।]$/;
 const APOSTROPHE = /['’]/g;
 const REGEXP_SYNTAX = /[\\^$.*+?()[\]{}|/]/g;
 
