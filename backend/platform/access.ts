@@ -18,3 +18,8 @@ export function requireOnboarded(profile: Profile | undefined): Profile {
   if (!active.isOnboarded) throw new Refusal('FORBIDDEN', 'server:refusals.profileNeeded');
   return active;
 }
+
+/** Guards whatever would carry a learner's words or pictures to other people. */
+export function requireUnmuted({ isMuted }: Profile): void {
+  if (isMuted) throw new Refusal('FORBIDDEN', 'safety:refusals.muted');
+}

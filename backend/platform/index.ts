@@ -1,3 +1,4 @@
+export { requireUnmuted } from './access';
 export type { Feature } from './feature';
 export { defineHook } from './hooks';
 export { measuring, metrics } from './metrics';

@@ -6,6 +6,7 @@ import {
   inTransaction,
   metrics,
   Refusal,
+  requireUnmuted,
   spendAllowance,
   type Platform,
   type RateLimit,
@@ -22,7 +23,6 @@ import {
 } from '@/schemas/matching';
 
 import { declineReservedSeats, openPairRoom } from '../rooms';
-import { requireUnmuted } from '../safety';
 import { lanesToWaitIn } from './lanes';
 import { lockPartnerFor, NEW_FACES_FIRST_MS } from './partners';
 import {

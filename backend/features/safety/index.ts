@@ -18,4 +18,3 @@ export { addToRecord, listRecord, type RecordEntry } from './record/store';
 export { fileReport } from './reports/service';
 export { listReportsAgainst, reportedEitherWay, type FiledReport } from './reports/store';
 export { safetyRouter } from './router';
-export { requireUnmuted } from './standing';

@@ -4,7 +4,7 @@ import { lastCodeFor } from '@/tests/support/console';
 import { PROFILE_FORM } from '@/tests/support/server';
 import { openSocket } from '@/tests/support/socket';
 
-import { ALLOWED, event, forEveryone, mutation, query, route } from '../rows';
+import { ALLOWED, event, forEveryone, mutation, MUTED, query, route } from '../rows';
 
 const picture = () =>
   sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
@@ -31,7 +31,11 @@ export const rows = [
     ...forEveryone('accounts:refusals.googleNotValid'),
   }),
   route('POST', '/auth/sign-out', forEveryone(ALLOWED)),
-  route('PUT', '/avatar', { input: async () => ({ body: await picture() }), stranger: ALLOWED }),
+  route('PUT', '/avatar', {
+    input: async () => ({ body: await picture() }),
+    stranger: ALLOWED,
+    muted: MUTED,
+  }),
   // An image cannot carry a token, so its address is the secret.
   route('GET', '/avatars/:id', {
     async input({ server, owner: { headers } }) {

@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { inTransaction, spendAllowance, type Platform, type RateLimit } from '@/backend/platform';
+import {
+  inTransaction,
+  requireUnmuted,
+  spendAllowance,
+  type Platform,
+  type RateLimit,
+} from '@/backend/platform';
 import { HOUR_MS } from '@/domain/durations';
 import type { Profile } from '@/schemas/accounts';
 
@@ -21,7 +27,10 @@ export async function replaceAvatar(
   const id = randomUUID();
 
   return inTransaction(platform, async (tx) => {
-    const profile = await changeProfile(tx, learnerId, () => ({ avatarUrl: `/avatars/${id}` }));
+    const profile = await changeProfile(tx, learnerId, (current) => {
+      requireUnmuted(current);
+      return { avatarUrl: `/avatars/${id}` };
+    });
     await putAvatar(tx.db, { id, userId: learnerId, image });
     return profile;
   });

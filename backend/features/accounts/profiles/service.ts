@@ -1,4 +1,10 @@
-import { inTransaction, notFound, Refusal, type Platform } from '@/backend/platform';
+import {
+  inTransaction,
+  notFound,
+  Refusal,
+  requireUnmuted,
+  type Platform,
+} from '@/backend/platform';
 import { learnerTopic } from '@/backend/realtime';
 import type { LangCode } from '@/domain/languages';
 import type { Course, Preferences, Profile, ProfileForm } from '@/schemas/accounts';
@@ -40,11 +46,14 @@ export function saveProfile(
 ): Promise<Profile> {
   const { isAdult, ...details } = form;
 
-  return changeProfile(platform, learnerId, (current) => ({
-    ...details,
-    activeLang: activeLangAfter(current, form.learning),
-    isOnboarded: isAdult,
-  }));
+  return changeProfile(platform, learnerId, (current) => {
+    if (current.isOnboarded && form.displayName !== current.displayName) requireUnmuted(current);
+    return {
+      ...details,
+      activeLang: activeLangAfter(current, form.learning),
+      isOnboarded: isAdult,
+    };
+  });
 }
 
 export function setPreferences(

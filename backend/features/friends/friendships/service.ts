@@ -3,6 +3,7 @@ import {
   inTransaction,
   notFound,
   Refusal,
+  requireUnmuted,
   spendAllowance,
   type Platform,
   type RateLimit,
@@ -13,7 +14,7 @@ import type { Profile } from '@/schemas/accounts';
 import type { Relation, Standing } from '@/schemas/friends';
 
 import { asPerson, findProfile } from '../../accounts';
-import { blocksAmong, requireUnmuted, type Block } from '../../safety';
+import { blocksAmong, type Block } from '../../safety';
 import { withdrawInvitationsBetween } from '../invitations/service';
 import { isOnlineNow } from '../presence/store';
 import { forgetReminder } from '../reminders/store';

@@ -5,6 +5,7 @@ import {
   holdLock,
   inTransaction,
   Refusal,
+  requireUnmuted,
   spendAllowance,
   type Platform,
   type RateLimit,
@@ -16,7 +17,6 @@ import type { InvitationForm } from '@/schemas/friends';
 import { SEAT_HOLD_MS } from '@/schemas/rooms';
 
 import { openPairRoom } from '../../rooms';
-import { requireUnmuted } from '../../safety';
 import { findFriendship } from '../friendships/store';
 import type { InvitationRow } from '../tables';
 import {

@@ -1,4 +1,4 @@
-import { Refusal, type Platform } from '@/backend/platform';
+import { Refusal, requireUnmuted, type Platform } from '@/backend/platform';
 import { parseInput, tooFrequent } from '@/backend/platform/refusal';
 import { notify } from '@/backend/realtime';
 import type { Profile } from '@/schemas/accounts';
@@ -11,7 +11,6 @@ import {
 } from '@/schemas/friends';
 import type { Page } from '@/schemas/paging';
 
-import { requireUnmuted } from '../../safety';
 import { findFriendship } from '../friendships/store';
 import { forgetReminder } from '../reminders/store';
 import { appendMessage, msUntilWithinLimit } from './append';

@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { inTransaction, spendAllowance, type Platform, type RateLimit } from '@/backend/platform';
+import {
+  inTransaction,
+  requireUnmuted,
+  spendAllowance,
+  type Platform,
+  type RateLimit,
+} from '@/backend/platform';
 import type { Connection } from '@/backend/realtime';
 import { MINUTE_MS } from '@/domain/durations';
 import type { RoomPost } from '@/schemas/rooms';
 
 import { asPerson } from '../../accounts';
-import { requireUnmuted } from '../../safety';
 import { roomTopic } from '../roster';
 import { keptApartFrom } from '../seats/seating';
 import { lockAsMember } from '../seats/service';

@@ -4,12 +4,12 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 import type { Sweep } from '@/backend/jobs';
-import { spendAllowance, type Platform, type RateLimit } from '@/backend/platform';
+import { requireUnmuted, spendAllowance, type Platform, type RateLimit } from '@/backend/platform';
 import { DAY_MS, HOUR_MS } from '@/domain/durations';
 import type { Profile } from '@/schemas/accounts';
 import { SEAT_HOLD_MS, type NewRoom, type Room } from '@/schemas/rooms';
 
-import { recordMeetings, requireUnmuted } from '../../safety';
+import { recordMeetings } from '../../safety';
 import { toRoom } from '../roster';
 import { EMPTY_ROOM_MS } from '../seats/consequences';
 import { reserveSeat, type Seating } from '../seats/seating';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   inTransaction,
   Refusal,
+  requireUnmuted,
   spendAllowance,
   type Platform,
   type RateLimit,
@@ -11,7 +12,6 @@ import type { Connection } from '@/backend/realtime';
 import { MINUTE_MS } from '@/domain/durations';
 import type { JoinRequest, LeavingReason, RoomEnding, RoomMessage } from '@/schemas/rooms';
 
-import { requireUnmuted } from '../../safety';
 import { messagesFor } from '../chat/store';
 import type { Roster } from '../roster';
 import type { Stay } from '../tables';

@@ -1,8 +1,12 @@
+import sharp from 'sharp';
+
 import { HOUR_MS } from '@/domain/durations';
 import { openChat } from '@/tests/support/chat';
+import { refusal } from '@/tests/support/client';
 import { report, reportHost } from '@/tests/support/console';
 import { buy } from '@/tests/support/credits';
 import { gather, hears, received, setMuted } from '@/tests/support/rooms';
+import { PROFILE_FORM } from '@/tests/support/server';
 import { twoServersForFile } from '@/tests/support/twoServers';
 
 const { east, people } = twoServersForFile();
@@ -32,6 +36,25 @@ test('three reports at the same moment mute, and the tutor still answers', async
 
   expect(await isMuted(ben)).toBe(true);
   expect((await (await openChat(ben)).send()).reply).not.toBe('');
+});
+
+test('a muted learner cannot speak through a new name or picture, and can change the rest', async () => {
+  const ben = await east.addLearner();
+  await reportHost(east, ben, 3);
+  const save = (changes) => ben.api.profile.save.mutate({ ...PROFILE_FORM, ...changes });
+  const create = { width: 8, height: 8, channels: 3, background: 'red' };
+  const body = await sharp({ create }).png().toBuffer();
+
+  const upload = await fetch(`${east.url}/avatar`, { method: 'PUT', headers: ben.headers, body });
+
+  expect((await upload.json()).error.reason).toBe('safety:refusals.muted');
+  await expect(save({ displayName: 'Call me' })).rejects.toMatchObject(
+    refusal('safety:refusals.muted')
+  );
+  expect(await save({ timezone: 'Asia/Tokyo' })).toMatchObject({
+    timezone: 'Asia/Tokyo',
+    avatarUrl: null,
+  });
 });
 
 test('one person who reports three times mutes nobody, even from three accounts in turn', async () => {
