@@ -58,12 +58,12 @@ export interface PracticeWeek {
   peerSeconds: number;
 }
 
-export interface Standing {
+export interface TodaySummary {
   streak: number;
   todaySeconds: number;
 }
 
-export interface HomeSummary extends Standing {
+export interface HomeSummary extends TodaySummary {
   balance: Balance;
 }
 
@@ -80,4 +80,4 @@ export interface ProgressSummary {
 }
 
 export type ProgressServerEvent =
-  { type: 'progress.changed'; standing: Standing } | { type: 'badge.earned'; code: BadgeCode };
+  { type: 'progress.changed'; today: TodaySummary } | { type: 'badge.earned'; code: BadgeCode };

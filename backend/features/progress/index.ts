@@ -1,11 +1,11 @@
 import type { Feature } from '@/backend/platform';
 
-import { eraseProgress, exportProgress } from './leaving';
+import { eraseProgress, exportProgress } from './listeners';
 
 export const progressFeature: Feature = { listeners: [exportProgress, eraseProgress] };
 
 export { addToTallies, badgesToCelebrate } from './badges/service';
 export { markCelebrated } from './badges/store';
 export { dateAt, daysAfter, mondayOf, recentMondays, startOf } from './days/calendar';
-export { recordPractice, standingOf } from './days/service';
+export { recordPractice, summariseToday } from './days/service';
 export { progressRouter } from './router';

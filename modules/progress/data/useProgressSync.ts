@@ -4,8 +4,8 @@ import { queryClient, trpc } from '@/state/server';
 
 /** Mounted once while signed in. No other feature needs to refresh the streak or the badges. */
 export function useProgressSync(): void {
-  useServerEvent('progress.changed', ({ standing }) => {
-    patchHomeSummary(standing);
+  useServerEvent('progress.changed', ({ today }) => {
+    patchHomeSummary(today);
     return queryClient.invalidateQueries(trpc.progress.summary.queryFilter());
   });
   useServerEvent('badge.earned', () => queryClient.invalidateQueries(trpc.progress.pathFilter()));

@@ -1,7 +1,7 @@
 import type { Platform } from '@/backend/platform';
 import { notify } from '@/backend/realtime';
 import type { Profile } from '@/schemas/accounts';
-import type { Practice, Standing } from '@/schemas/progress';
+import type { Practice, TodaySummary } from '@/schemas/progress';
 
 import { countBestStreak, countTowardBadges } from '../badges/service';
 import { changeProgress } from '../lock';
@@ -28,7 +28,7 @@ export async function todayOf({ db, clock }: Platform, { id, timezone }: Profile
   return { practice: today ?? NO_PRACTICE, streak: streakOn({ date, timezone }, lastCounted, now) };
 }
 
-export async function standingOf(platform: Platform, learner: Profile): Promise<Standing> {
+export async function summariseToday(platform: Platform, learner: Profile): Promise<TodaySummary> {
   const { practice, streak } = await todayOf(platform, learner);
   return { streak, todaySeconds: secondsOf(practice) };
 }
@@ -66,6 +66,6 @@ export function recordPractice(platform: Platform, done: PracticeDone): Promise<
     if (newlyCounted) await countDay(tx, learner.id, newlyCounted.date);
 
     await countTowardBadges(tx, learner.id, { seconds: done.seconds });
-    notify(tx, learner.id, { type: 'progress.changed', standing: await standingOf(tx, learner) });
+    notify(tx, learner.id, { type: 'progress.changed', today: await summariseToday(tx, learner) });
   });
 }

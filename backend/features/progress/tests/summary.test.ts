@@ -19,10 +19,10 @@ test("Home has the streak, today's time and the balance, and hears of practice",
 
   await practise(learner, 90);
 
-  const standing = { streak: 1, todaySeconds: 90 };
-  expect(await socket.next('progress.changed')).toMatchObject({ standing });
+  const today = { streak: 1, todaySeconds: 90 };
+  expect(await socket.next('progress.changed')).toMatchObject({ today });
   expect(await learner.api.home.summary.query()).toEqual({
-    ...standing,
+    ...today,
     balance: { voiceSeconds: 900, messages: 60 },
   });
   await socket.close();

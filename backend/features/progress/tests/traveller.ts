@@ -1,7 +1,7 @@
 import { changeProfile } from '@/backend/features/accounts';
 import { createStoppedClock } from '@/dev/stand-ins/clock';
 
-import { recordPractice, standingOf } from '../days/service';
+import { recordPractice, summariseToday } from '../days/service';
 import { findDays } from '../days/store';
 import { summariseProgress } from '../summary';
 
@@ -21,7 +21,7 @@ export async function travellerIn(server, firstZone) {
     async moveTo(timezone) {
       profile = await changeProfile(server.platform, profile.id, () => ({ timezone }));
     },
-    streakAt: async (moment) => (await standingOf(at(moment), profile)).streak,
+    streakAt: async (moment) => (await summariseToday(at(moment), profile)).streak,
     summaryAt: (moment) => summariseProgress(at(moment), profile),
     days: () => findDays(server.platform.db, profile.id),
   };
