@@ -1,6 +1,6 @@
 import type { Feature } from '@/backend/platform';
 
-import { eraseBilling, exportBilling } from './leaving';
+import { eraseBilling, exportBilling } from './listeners';
 import { announceExpiries } from './ledger/balance';
 import { refundAbandonedMessages } from './ledger/messages';
 
