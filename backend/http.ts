@@ -30,6 +30,8 @@ export function createHttpApp(
 
   app.use(floodGuard(platform.settings.REQUESTS_PER_IP_MINUTE));
   for (const routes of featureRoutes) app.route('/', routes);
+  // Even to find that a query has no body, the limit would build a whole `Request`, which is slow.
+  app.get('/trpc/*', trpcEndpoint);
   app.all('/trpc/*', bodyUpTo(MAX_JSON_BYTES), trpcEndpoint);
   if (webRoot) app.route('/', webApp(webRoot));
 

@@ -1,4 +1,6 @@
-import { customType, pgEnum, timestamp } from 'drizzle-orm/pg-core';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { customType, pgEnum, timestamp, type PgTable } from 'drizzle-orm/pg-core';
 
 import { LANG_CODES } from '@/domain/languages';
 import { LEVELS } from '@/domain/levels';
@@ -12,3 +14,9 @@ export function instant() {
 }
 
 export const bytes = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+/** For an insert that replaces the whole row that is in its way. */
+export function everyColumnAnew(table: PgTable): Record<string, SQL> {
+  const keys = Object.keys(getTableColumns(table));
+  return Object.fromEntries(keys.map((key) => [key, sql.raw(`excluded.${toSnakeCase(key)}`)]));
+}

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { Pool } from 'pg';
 
 import { databaseOver } from '../db/database';
@@ -36,5 +35,9 @@ export async function inTransaction<Result>(
 
 /** Waits until no other transaction, on any server, holds `name`, and holds it to the end of `tx`. */
 export async function holdLock(tx: Platform, name: string): Promise<void> {
-  await tx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+  await tx.db.$client.query({
+    name: 'hold_lock',
+    text: 'select pg_advisory_xact_lock(hashtextextended($1, 0))',
+    values: [name],
+  });
 }

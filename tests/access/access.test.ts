@@ -45,7 +45,8 @@ function entrancesInTheCode() {
     server.platform,
     features.flatMap(({ routes }) => routes ?? [])
   );
-  const isMiddleware = ({ method, path }) => method === 'ALL' && path.endsWith('*');
+  const isMiddleware = ({ method, path }) =>
+    path === '/trpc/*' || (method === 'ALL' && path.endsWith('*'));
 
   return [
     ...Object.entries(api._def.procedures).map(([path, { _def }]) => `${_def.type} ${path}`),

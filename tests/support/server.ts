@@ -35,6 +35,8 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
     ...options,
     environment: {
       DATABASE_URL: ownDatabase?.url,
+      // Test files run side by side, and PostgreSQL allows 100 connections by default.
+      DATABASE_CONNECTIONS: '5',
       PORT: '0',
       LOG_LEVEL: 'error',
       ...options.environment,

@@ -1,6 +1,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
+import { preparedOnce } from '@/backend/db/prepared';
 import { onlyRow } from '@/backend/db/rows';
 import type { Person, Profile } from '@/schemas/accounts';
 
@@ -26,9 +27,17 @@ export async function findProfiles(db: Database, ids: string[]): Promise<Profile
   return rows.map(toProfile);
 }
 
+const profileById = preparedOnce((db) =>
+  db
+    .select()
+    .from(profiles)
+    .where(eq(profiles.id, sql.placeholder('id')))
+    .prepare('profile_by_id')
+);
+
 export async function findProfile(db: Database, id: string): Promise<Profile | undefined> {
-  const [profile] = await findProfiles(db, [id]);
-  return profile;
+  const [row] = await profileById(db).execute({ id });
+  return row && toProfile(row);
 }
 
 export async function findOrCreateProfile(

@@ -36,18 +36,23 @@ export async function insertGrant(
   await db.insert(creditGrants).values(grant);
 }
 
+const increaseUsed = preparedOnce((db) =>
+  db
+    .update(creditGrants)
+    .set({
+      usedSeconds: sql`${creditGrants.usedSeconds} + ${sql.placeholder('voiceSeconds')}`,
+      usedMessages: sql`${creditGrants.usedMessages} + ${sql.placeholder('messages')}`,
+    })
+    .where(eq(creditGrants.id, sql.placeholder('grantId')))
+    .prepare('increase_used')
+);
+
 export async function addToUsed(
   db: Database,
   grantId: string,
   { voiceSeconds = 0, messages = 0 }: Partial<Balance>
 ): Promise<void> {
-  await db
-    .update(creditGrants)
-    .set({
-      usedSeconds: sql`${creditGrants.usedSeconds} + ${voiceSeconds}`,
-      usedMessages: sql`${creditGrants.usedMessages} + ${messages}`,
-    })
-    .where(eq(creditGrants.id, grantId));
+  await increaseUsed(db).execute({ grantId, voiceSeconds, messages });
 }
 
 /** Gives the learners whose grants they are. */

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
+import { placeholders, preparedOnce } from '@/backend/db/prepared';
 import { newestFirst } from '@/backend/db/paging';
 import type { UsageLine } from '@/schemas/billing';
 import type { Page } from '@/schemas/paging';
@@ -11,20 +12,36 @@ const PAGE_SIZE = 20;
 
 const { userId: owner, ...lineColumns } = getTableColumns(usageLines);
 
-export async function addToUsageLine(
-  db: Database,
-  line: typeof usageLines.$inferInsert
-): Promise<void> {
-  await db
+const mergeUsageLine = preparedOnce((db) =>
+  db
     .insert(usageLines)
-    .values(line)
+    .values(
+      placeholders(
+        'userId',
+        'grantId',
+        'sessionId',
+        'kind',
+        'lang',
+        'voiceSeconds',
+        'messages',
+        'at'
+      )
+    )
     .onConflictDoUpdate({
       target: [usageLines.grantId, usageLines.sessionId],
       set: {
         voiceSeconds: sql`${usageLines.voiceSeconds} + excluded.voice_seconds`,
         messages: sql`${usageLines.messages} + excluded.messages`,
       },
-    });
+    })
+    .prepare('merge_usage_line')
+);
+
+export async function addToUsageLine(
+  db: Database,
+  line: typeof usageLines.$inferInsert
+): Promise<void> {
+  await mergeUsageLine(db).execute({ voiceSeconds: 0, messages: 0, ...line });
 }
 
 export async function pageOfUsage(

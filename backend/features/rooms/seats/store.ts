@@ -1,7 +1,7 @@
-import { and, desc, eq, getTableColumns, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { and, desc, eq, inArray, isNull, lte, type SQL } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 
+import { everyColumnAnew } from '@/backend/db/columns';
 import type { Database } from '@/backend/db/database';
 
 import { blocksAmong } from '../../safety';
@@ -10,12 +10,7 @@ import type { Seating } from './seating';
 
 export const isSeated = isNull(roomMembers.leftAt);
 
-const EVERY_COLUMN_ANEW = Object.fromEntries(
-  Object.keys(getTableColumns(roomMembers)).map((key) => [
-    key,
-    sql.raw(`excluded.${toSnakeCase(key)}`),
-  ])
-);
+const EVERY_COLUMN_ANEW = everyColumnAnew(roomMembers);
 
 /** Every change to a room, and every message in it, waits its turn here. */
 export async function lockSeating(

@@ -1,22 +1,40 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
+import { everyColumnAnew } from '@/backend/db/columns';
 import type { Database } from '@/backend/db/database';
+import { placeholders, preparedOnce } from '@/backend/db/prepared';
 
 import { voiceMeters } from '../tables';
 
 export type Meter = typeof voiceMeters.$inferSelect;
 
+const lockedMeter = preparedOnce((db) =>
+  db
+    .select()
+    .from(voiceMeters)
+    .where(eq(voiceMeters.learnerId, sql.placeholder('learnerId')))
+    .for('update')
+    .prepare('locked_meter')
+);
+
 export async function lockMeter(db: Database, learnerId: string): Promise<Meter | undefined> {
-  const isOwn = eq(voiceMeters.learnerId, learnerId);
-  const [meter] = await db.select().from(voiceMeters).where(isOwn).for('update');
+  const [meter] = await lockedMeter(db).execute({ learnerId });
   return meter;
 }
 
-export async function saveMeter(db: Database, meter: Meter): Promise<void> {
-  await db
+const putMeter = preparedOnce((db) =>
+  db
     .insert(voiceMeters)
-    .values(meter)
-    .onConflictDoUpdate({ target: voiceMeters.learnerId, set: meter });
+    .values({
+      ...placeholders('learnerId', 'sessionId', 'kind', 'lang', 'connectionId', 'state'),
+      ...placeholders('meteredMs', 'meteredUntil', 'turns', 'drafts', 'isLowOnCredit', 'expiresAt'),
+    })
+    .onConflictDoUpdate({ target: voiceMeters.learnerId, set: everyColumnAnew(voiceMeters) })
+    .prepare('put_meter')
+);
+
+export async function saveMeter(db: Database, meter: Meter): Promise<void> {
+  await putMeter(db).execute(meter);
 }
 
 /** The learner's meter, provided that it has the other fields that are given. */

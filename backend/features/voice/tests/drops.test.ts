@@ -1,9 +1,7 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-
 import { clientOf } from '@/tests/support/client';
 import { buy } from '@/tests/support/credits';
 import { serverForFile } from '@/tests/support/serverForFile';
+import { prepareServerProcesses } from '@/tests/support/serverProcess';
 
 import { dial, learnerLines, startCall, turn } from './calling';
 
@@ -17,15 +15,15 @@ describe('a server that is killed in mid-call', () => {
 
   test('charges up to the last heartbeat, and another carries the call on whole', async () => {
     const { DATABASE_URL, TUTOR_URL } = survivor.platform.settings;
-    const doomed = fork(require.resolve('./serverProcess.ts'), [DATABASE_URL, TUTOR_URL], {
-      execArgv: ['--import', 'tsx'],
+    const processes = await prepareServerProcesses();
+    const doomed = await processes.start({
+      environment: { DATABASE_URL, TUTOR_URL },
+      clockStoppedAt: survivor.clock.now(),
     });
-    const [url] = await once(doomed, 'message');
     const learner = await survivor.addLearner();
     await buy(learner);
-    const client = clientOf(url, learner.token);
-    const advance = (ms) =>
-      Promise.all([client.post('/dev/clock', { advanceSeconds: ms / 1000 }), survivor.advance(ms)]);
+    const client = clientOf(doomed.url, learner.token);
+    const advance = (ms) => Promise.all([doomed.ask({ advanceMs: ms }), survivor.advance(ms)]);
 
     const first = await dial({ advance }, { ...learner, ...client });
     await first.stayFor(6);
@@ -34,7 +32,7 @@ describe('a server that is killed in mid-call', () => {
     const model = survivor.tutor.hold();
     await first.send(turn('Dos', 'two'));
     await model.arrived;
-    doomed.kill('SIGKILL');
+    await processes.stopAll();
     await first.socket.closed;
     await survivor.advance(16_000);
 
