@@ -1,5 +1,5 @@
 export { rememberedExplainLang, startSession } from './data/sessions';
-export { cacheTurn, forgetTranscript, useTranscript } from './data/transcripts';
+export { cacheTurn, forgetTranscript, useSessionTranscript } from './data/transcripts';
 export { useHints } from './data/useHints';
 export { useReplyStore } from './data/useReplyStore';
 export { isOutOfCredit } from './data/useSending';

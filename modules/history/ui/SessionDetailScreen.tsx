@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/ScreenStates';
-import { useTranscript } from '@/modules/tutor';
+import { useSessionTranscript } from '@/modules/tutor';
 import type { Transcript } from '@/schemas/tutor';
 
 import { DeleteSessionButton } from './DeleteSessionButton';
@@ -16,7 +16,7 @@ export function SessionDetailScreen() {
   const { t } = useTranslation('history');
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const transcript = useTranscript(id);
+  const transcript = useSessionTranscript(id);
   if (transcript.data) return <SessionDetail transcript={transcript.data} />;
 
   return (

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { LangCode } from '@/domain/languages';
 import type { Chat } from '@/schemas/review';
 
-export interface ChatMessage {
+export interface MessageToFix {
   chat: Chat;
   seq: number;
   text: string;
@@ -11,12 +11,12 @@ export interface ChatMessage {
 }
 
 /** Kept apart from the message's row, which a busy chat scrolls away while the fix is typed. */
-export const useFixTarget = create<{ message: ChatMessage | null; isOpen: boolean }>(() => ({
+export const useFixTarget = create<{ message: MessageToFix | null; isOpen: boolean }>(() => ({
   message: null,
   isOpen: false,
 }));
 
-export function startFixing(message: ChatMessage): void {
+export function startFixing(message: MessageToFix): void {
   useFixTarget.setState({ message, isOpen: true });
 }
 

@@ -49,7 +49,7 @@ export function useExplainIn({ id, lang }: AiSession) {
   });
 }
 
-export function useEndSession(id: string) {
+export function useSessionEnding(id: string) {
   const { clock } = usePorts();
   return useMutation({
     mutationFn: () => api.tutor.end.mutate({ sessionId: id }),

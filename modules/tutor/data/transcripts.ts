@@ -8,7 +8,7 @@ import { queryClient, trpc } from '@/state/server';
 
 import { withTurn } from '../logic/transcript';
 
-export function useTranscript(id: string) {
+export function useSessionTranscript(id: string) {
   const { data, error, refetch } = useQuery(trpc.history.get.queryOptions({ id }));
   const isGone = !idSchema.safeParse(id).success || isRefusal(error, 'server:refusals.notFound');
 

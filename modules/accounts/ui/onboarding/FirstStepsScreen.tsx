@@ -11,7 +11,7 @@ import { useStoredValue } from '@/state/accountStorage';
 
 import { onboardingDraft } from '../../data/onboardingDraft';
 import { useSaveProfile } from '../../data/profileChanges';
-import { ONBOARDING_STEPS, stepToShow } from '../../logic/onboardingSteps';
+import { FIRST_STEPS, stepToShow } from '../../logic/onboardingSteps';
 import { useProfileForm } from '../fields/useProfileForm';
 import { GradientPage } from '../GradientPage';
 import { StepProgress } from './StepProgress';
@@ -30,7 +30,7 @@ export function FirstStepsScreen() {
   );
   const save = useSaveProfile();
   const Fields = STEP_FIELDS[step.name];
-  const isLast = step.number === ONBOARDING_STEPS.length;
+  const isLast = step.number === FIRST_STEPS.length;
 
   function advance() {
     if (!form.passes(step.fields)) return;

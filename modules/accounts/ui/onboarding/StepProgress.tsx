@@ -9,14 +9,14 @@ import { Touchable } from '@/components/Touchable';
 import { column, space, TOUCH_TARGET } from '@/config/theme';
 import { useGoBack } from '@/hooks/useGoBack';
 
-import { ONBOARDING_STEPS } from '../../logic/onboardingSteps';
+import { FIRST_STEPS } from '../../logic/onboardingSteps';
 import { SignOutDialog } from '../SignOutDialog';
 
 export function StepProgress({ number }: { number: number }) {
   const { t } = useTranslation(['accounts', 'common']);
   const goBack = useGoBack(`/onboarding?step=${number - 1}`);
   const [isLeaving, setLeaving] = useState(false);
-  const total = ONBOARDING_STEPS.length;
+  const total = FIRST_STEPS.length;
   // Before the first step there is only the sign-in, which may have been with the wrong address.
   const isFirst = number === 1;
 

@@ -10,7 +10,7 @@ import { space } from '@/config/theme';
 import type { ModuleSummary } from '@/schemas/lessons';
 
 import { percentComplete } from '../../logic/catalogue';
-import { ModuleProgress } from '../ModuleProgress';
+import { CompletionBar } from '../CompletionBar';
 import { LOOKS } from './looks';
 
 export function ModuleCard({ module }: { module: ModuleSummary }) {
@@ -28,7 +28,7 @@ export function ModuleCard({ module }: { module: ModuleSummary }) {
           {t('percentComplete', { percent: percentComplete(module) })}
         </Text>
         <View aria-hidden>
-          <ModuleProgress module={module} />
+          <CompletionBar module={module} />
         </View>
       </View>
       <Icon name="chevron-forward-outline" tone="quiet" />

@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 
 import { DeleteModuleButton } from '../DeleteModuleButton';
 import type { StepProps } from '../ModelAnswer';
-import { ModuleProgress } from '../ModuleProgress';
+import { CompletionBar } from '../CompletionBar';
 
 interface StepPageProps extends StepProps {
   children: ReactNode;
@@ -24,7 +24,7 @@ export function StepPage({ module, step, footer, children }: StepPageProps) {
       right={<DeleteModuleButton module={module} />}
       footer={footer}
     >
-      <ModuleProgress module={module} />
+      <CompletionBar module={module} />
       <Text variant="heading" headingLevel={2} lang={module.promptLang}>
         {step.prompt}
       </Text>

@@ -12,7 +12,7 @@ import type { LessonModule } from '@/schemas/lessons';
 import { percentComplete } from '../../logic/catalogue';
 import { DeleteModuleButton } from '../DeleteModuleButton';
 import { ModelAnswer, type StepProps } from '../ModelAnswer';
-import { ModuleProgress } from '../ModuleProgress';
+import { CompletionBar } from '../CompletionBar';
 import { MoveButton } from '../MoveButton';
 import { TalkItThrough } from './TalkItThrough';
 
@@ -54,7 +54,7 @@ function Result({ module }: { module: LessonModule }) {
       <Text variant="title" tone="inverse" headingLevel={2}>
         {t('summary.title')}
       </Text>
-      <ModuleProgress inverse module={module} />
+      <CompletionBar inverse module={module} />
       <HeroFigures
         figures={[
           {

@@ -7,10 +7,10 @@ import { IconButton } from '@/components/IconButton';
 import { space } from '@/config/theme';
 import { trpc } from '@/state/server';
 
-import { startFixing, type ChatMessage } from '../../data/fixTarget';
+import { startFixing, type MessageToFix } from '../../data/fixTarget';
 import { FixCard } from './FixCard';
 
-interface CorrectableProps extends ChatMessage {
+interface CorrectableProps extends MessageToFix {
   /** Someone else wrote it, and may be sent a fix. */
   isTheirs: boolean;
   /** The message's bubble. The button takes the room that it leaves free. */

@@ -11,9 +11,9 @@ import { useErrorText } from '@/hooks/useErrorText';
 import { FIX_MAX, fixFormSchema, NOTE_MAX } from '@/schemas/review';
 import { trpc } from '@/state/server';
 
-import { pauseFixing, stopFixing, type ChatMessage } from '../../data/fixTarget';
+import { pauseFixing, stopFixing, type MessageToFix } from '../../data/fixTarget';
 
-export function FixSheet({ message, isOpen }: { message: ChatMessage; isOpen: boolean }) {
+export function FixSheet({ message, isOpen }: { message: MessageToFix; isOpen: boolean }) {
   const { chat, seq, text, lang } = message;
   const { t } = useTranslation('review');
   const errorText = useErrorText();

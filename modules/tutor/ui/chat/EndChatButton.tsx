@@ -7,7 +7,7 @@ import { useErrorText } from '@/hooks/useErrorText';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useOfflineReason } from '@/hooks/useOfflineReason';
 
-import { useEndSession } from '../../data/sessions';
+import { useSessionEnding } from '../../data/sessions';
 
 export function EndChatButton({ sessionId }: { sessionId: string }) {
   const { t } = useTranslation('tutor');
@@ -15,7 +15,7 @@ export function EndChatButton({ sessionId }: { sessionId: string }) {
   const goBack = useGoBack();
   const errorText = useErrorText();
   const isOffline = useOfflineReason() !== undefined;
-  const ending = useEndSession(sessionId);
+  const ending = useSessionEnding(sessionId);
 
   function end() {
     ending.mutate(undefined, {

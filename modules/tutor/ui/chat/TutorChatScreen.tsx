@@ -9,7 +9,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { useServerEvent } from '@/hooks/useRealtime';
 
 import { startSession } from '../../data/sessions';
-import { useTranscript } from '../../data/transcripts';
+import { useSessionTranscript } from '../../data/transcripts';
 import { Conversation } from './Conversation';
 
 /** `/chat` finds or starts a chat and names it in the address, which a reload then comes back to. */
@@ -19,7 +19,7 @@ export function TutorChatScreen() {
 }
 
 function NamedChat({ sessionId }: { sessionId: string }) {
-  const { data, error, refetch, isGone } = useTranscript(sessionId);
+  const { data, error, refetch, isGone } = useSessionTranscript(sessionId);
   if (isGone) return <NextChat />;
   if (!data) return <Opening error={error} onRetry={() => void refetch()} />;
   return <Conversation transcript={data} />;
