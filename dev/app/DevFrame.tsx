@@ -8,7 +8,7 @@ import { TestLogins } from './TestLogins';
 import { TypedSpeechBand } from './TypedSpeechBand';
 
 const TUTOR_SCREEN = /^\/(chat|voice|lessons)\b/;
-const SPEAKING_SCREEN = /^\/(voice\b|review\b|lessons\/)/;
+const SPEAKING_SCREEN = /^\/(voice\b|review\b|lessons\/(?!new$))/;
 const STORE_SCREEN = /^\/(paywall|subscription)$/;
 
 /** The dev entry's own bands, above and below the app, where they cover none of it. */
