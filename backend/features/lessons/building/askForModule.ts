@@ -1,10 +1,8 @@
 import { askForJson, toPlainText } from '@/backend/features/tutor';
-import { ModelError, type ModelFailure, type TutorModel } from '@/backend/ports/tutorModel';
+import { ModelError, type TutorModel } from '@/backend/ports/tutorModel';
 
 import { modulePrompt, type ModuleBrief } from './prompt';
 import { checkSteps, type WrittenStep } from './rules';
-
-const BAD_OUTPUT: ModelFailure[] = ['unusable', 'outOfTokens'];
 
 type Draft =
   | { status: 'valid'; steps: WrittenStep[] }
@@ -34,8 +32,7 @@ async function askOnce(
     const steps = checkSteps(given.steps, brief);
     return steps ? { status: 'valid', steps } : { status: 'invalid' };
   } catch (error) {
-    const isBadOutput = error instanceof ModelError && BAD_OUTPUT.includes(error.failure);
-    if (isBadOutput) return { status: 'invalid' };
+    if (error instanceof ModelError && error.failure === 'unusable') return { status: 'invalid' };
     throw error;
   }
 }

@@ -1,7 +1,8 @@
 import { ModelError, type TutorModel } from '@/backend/ports/tutorModel';
 
+import { askForOutput } from './askForOutput';
 import { findJsonObject } from './output';
-import { toRequest, type Prompt } from './prompt';
+import type { Prompt } from './prompt';
 
 /** Asks once. An answer that fails the prompt's schema is a `ModelError` that says `unusable`. */
 export async function askForJson<Answer>(
@@ -9,9 +10,7 @@ export async function askForJson<Answer>(
   prompt: Prompt<Answer>,
   signal?: AbortSignal
 ): Promise<Answer> {
-  let output = '';
-  for await (const piece of model.stream(toRequest(prompt, signal))) output += piece;
-
+  const output = await askForOutput(model, prompt, { signal });
   const answer = prompt.answerSchema.safeParse(findJsonObject(output));
   if (!answer.success) throw new ModelError('unusable');
   return answer.data;

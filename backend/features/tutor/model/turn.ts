@@ -1,6 +1,6 @@
-import { ModelError, type TutorModel } from '@/backend/ports/tutorModel';
+import type { TutorModel } from '@/backend/ports/tutorModel';
 
-import { toRequest } from './prompt';
+import { askForOutput } from './askForOutput';
 import { readGrowingReply } from './reply';
 import { readTurn, type TutorTurn } from './turnOutput';
 import { turnPrompt, type TurnInput } from './turnPrompt';
@@ -14,17 +14,11 @@ interface TurnOptions extends TurnInput {
 /** One answer from Wren, to typed or spoken text. Throws a `ModelError` if there is none. */
 export async function askForTurn(model: TutorModel, options: TurnOptions): Promise<TutorTurn> {
   const reveal = createRevealer(options.onDelta);
-  let output = '';
-  try {
-    for await (const piece of model.stream(toRequest(turnPrompt(options), options.signal))) {
-      output += piece;
-      reveal(readGrowingReply(output));
-    }
-  } catch (error) {
-    // A model that runs out of tokens has usually finished the reply, which comes first.
-    const isCutShort = error instanceof ModelError && error.failure === 'outOfTokens';
-    if (!isCutShort) throw error;
-  }
+  const output = await askForOutput(model, turnPrompt(options), {
+    onGrowth: (outputSoFar) => reveal(readGrowingReply(outputSoFar)),
+    signal: options.signal,
+  });
+
   const turn = readTurn(output, options);
   reveal(turn.reply);
   return turn;

@@ -26,6 +26,15 @@ describe('output that parses', () => {
     expect(deltas.length).toBeGreaterThan(5);
   });
 
+  test.each(['interrupted', 'stalled'])(
+    'whole JSON stands, though its stream ends as %s',
+    async (how) => {
+      const { turn } = await runTurn(JSON_TEXT, { failure: new ModelError(how) });
+
+      expect(turn).toMatchObject({ reply: REPLY, corrections: [CARD], checked: true });
+    }
+  );
+
   test('the first word is passed on before the model writes the second', async () => {
     const events = [];
     const model = {
