@@ -40,7 +40,7 @@ export function fitHistory<Built extends Prompt>(
   return build(conversation);
 }
 
-function countSpareTokens(prompt: Prompt): number {
+export function countSpareTokens(prompt: Prompt): number {
   const contents = toRequest(prompt).messages.map(({ content }) => content);
   return CONTEXT_TOKENS - TEMPLATE_TOKENS - prompt.maxTokens - estimateTokens(contents.join(''));
 }

@@ -3,12 +3,16 @@ import * as z from 'zod';
 import { CORRECTION_CATEGORIES, correctionSchema } from '@/schemas/corrections';
 import { hasReadings } from '@/schemas/lineHelp';
 
-import { fitHistory } from './context';
+import { countSpareTokens, estimateTokens, fitHistory, type QuotedLine } from './context';
 import { describeLearner, ENGLISH_NAMES, type HistoryLine, type LearnerContext } from './learner';
 import type { Prompt } from './prompt';
 import { lessonExamples, turnExamples } from './turnExamples';
 
-const MAX_TURN_TOKENS = 900;
+const USUAL_ANSWER_TOKENS = 900;
+/** A card holds its sentence twice, and a reason and keys that are longer than a short sentence. */
+const ANSWER_TOKENS_PER_TEXT_TOKEN = 6;
+/** Enough for the line of Wren's that the text answers. */
+const LEAST_HISTORY_TOKENS = 150;
 
 export interface TurnInput {
   learner: LearnerContext;
@@ -21,11 +25,18 @@ export interface TurnInput {
 
 export function turnPrompt({ learner, history, text, task }: TurnInput): Prompt {
   const frame = task === undefined ? chatFrame(learner) : lessonFrame(learner);
-  return fitHistory(history, (conversation) => ({
+  const withHistory = (conversation: QuotedLine[]) => ({
     ...frame,
     input: { ...describeLearner(learner), conversation, task, text },
-    maxTokens: MAX_TURN_TOKENS,
-  }));
+  });
+  const maxTokens = answerTokensFor(text, countSpareTokens({ ...withHistory([]), maxTokens: 0 }));
+  return fitHistory(history, (conversation) => ({ ...withHistory(conversation), maxTokens }));
+}
+
+/** The cards of a long text take the room of older lines. */
+function answerTokensFor(text: string, spareTokens: number): number {
+  const wanted = estimateTokens(text) * ANSWER_TOKENS_PER_TEXT_TOKEN;
+  return Math.max(USUAL_ANSWER_TOKENS, Math.min(wanted, spareTokens - LEAST_HISTORY_TOKENS));
 }
 
 type Frame = Omit<Prompt, 'input' | 'maxTokens'>;

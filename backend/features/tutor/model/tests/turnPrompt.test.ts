@@ -75,3 +75,15 @@ test.each(LANG_CODES)(
     expect(tokensOf(request)).toBeLessThan(CONTEXT_TOKENS);
   }
 );
+
+test('a long text gets room for a card on each sentence, and still follows on from the last line', async () => {
+  const text = 'Ayer yo es muy cansado. '.repeat(41);
+  const history = [{ role: 'tutor', text: '¡Qué bien! ¿Y qué hiciste ayer por la tarde?' }];
+
+  const request = await requestFor({ text, history });
+
+  expect(request.maxTokens).toBeGreaterThan(4 * estimateTokens(text));
+  expect(inputOf(request).conversation).toHaveLength(1);
+  expect(tokensOf(request)).toBeLessThan(CONTEXT_TOKENS);
+  expect((await requestFor({ text: text.slice(0, 200) })).maxTokens).toBe(900);
+});
