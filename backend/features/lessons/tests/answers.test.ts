@@ -83,6 +83,13 @@ test('any answer that does the job passes, and its feedback streams', async () =
   expect(await socket.next('tutor.delta')).toMatchObject({ clientId: 'one', offset: 0 });
 });
 
+test('an answer is not failed by a model that gives only a reply and corrections', async () => {
+  const lesson = await buildPaidLesson(server);
+  server.tutor.script({ output: { corrections: [], reply: '¡Mucho gusto!' } });
+
+  expect((await lesson.answer('Buenas, me llamo Ana.')).verdict).toBe('right');
+});
+
 test.each([
   ['is beside the point', 'Tengo frío.', {}],
   ['is in a known language', "Hello! I'm Ana.", {}],
