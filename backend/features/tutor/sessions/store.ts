@@ -1,7 +1,8 @@
-import { and, desc, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lte, notExists, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/rows';
+import { reservations } from '@/backend/features/billing/tables';
 import type { AiSession } from '@/schemas/tutor';
 
 import { aiSessions } from '../tables';
@@ -9,7 +10,7 @@ import { aiSessions } from '../tables';
 export type Session = typeof aiSessions.$inferSelect;
 
 /** Every lookup names the owner too, so that knowing an id gives nothing away. */
-export interface SessionKey {
+interface SessionKey {
   id: string;
   userId: string;
 }
@@ -110,10 +111,16 @@ export async function removeSessionsOf(db: Database, userId: string): Promise<vo
 }
 
 function idleSince(db: Database, cutoff: Date, condition: SQL) {
+  const messagesOnTheirWay = db
+    .select()
+    .from(reservations)
+    .where(
+      and(eq(reservations.userId, aiSessions.userId), eq(reservations.sessionId, aiSessions.id))
+    );
   const claimed = db
     .select({ id: aiSessions.id })
     .from(aiSessions)
-    .where(and(condition, lte(aiSessions.lastActiveAt, cutoff)))
+    .where(and(condition, lte(aiSessions.lastActiveAt, cutoff), notExists(messagesOnTheirWay)))
     .for('update', { skipLocked: true });
   return inArray(aiSessions.id, claimed);
 }

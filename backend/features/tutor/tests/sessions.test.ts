@@ -124,6 +124,19 @@ test('a session closes after 30 idle minutes, as of its last activity', async ()
   expect(await chat.read()).toMatchObject({ endedAt: lastActiveAt, voiceSeconds: 7 });
 });
 
+test('a first message that is sent at the last moment keeps its session', async () => {
+  const chat = await openPaidChat(server);
+  await server.advance(30 * MINUTE_MS - 1000);
+  const model = server.tutor.hold();
+  const sending = chat.send();
+  await model.arrived;
+  await server.advance(2000);
+  model.release();
+  await sending;
+
+  expect(await chat.read()).toMatchObject({ messageCount: 1, endedAt: null });
+});
+
 test('a session with no turns leaves no trace, whether it is ended or left', async () => {
   const ended = await openChat(await server.addLearner());
   const left = await openChat(ended.learner);
