@@ -5,9 +5,13 @@ import { isWrittenWithoutSpaces } from '@/lib/speech/words';
 const ENDING_UNITS = 5;
 const NEIGHBOURS = [-2, -1, 1, 2];
 
+// Each takes the punctuation after it along, since a recogniser may add that only at the end.
+const WORD = /\S+(?:\s+\p{P}+(?!\S))*/gu;
+const CHARACTER = /(?:\w+(?: \w+)*|\S)\p{P}*/gu;
+
 /** Words, or characters where a language is written without spaces. */
 export function splitUnits(text: string, lang: LangCode): string[] {
-  return text.match(isWrittenWithoutSpaces(lang) ? /\w+(?: \w+)*|\S/gu : /\S+/g) ?? [];
+  return text.match(isWrittenWithoutSpaces(lang) ? CHARACTER : WORD) ?? [];
 }
 
 function keysOf(units: string[]): string[] {
