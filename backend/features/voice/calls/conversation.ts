@@ -12,8 +12,8 @@ export interface Conversation {
   session: Session;
   draft(words: SpokenWords): Promise<void>;
   answer(words: SpokenWords, clientId: string): Promise<void>;
-  /** A turn that was taken is still finished and saved. */
-  dropDraft(): void;
+  /** Drops the draft. A turn that was taken is still finished and saved, unspoken. */
+  fallSilent(): void;
   /** Resolves once the latest turn has been saved, or has failed. */
   settled: () => Promise<unknown>;
 }
@@ -60,8 +60,12 @@ export function createConversation(
 
   return {
     session,
-    dropDraft,
     settled: async () => latest?.outcome,
+
+    fallSilent() {
+      dropDraft();
+      latest?.speech.stop();
+    },
 
     async draft(words) {
       await claimDraft(platform, connection);

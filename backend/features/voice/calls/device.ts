@@ -21,12 +21,13 @@ export async function attachDevice(platform: Platform, connection: Connection) {
 
   function fallSilent(): void {
     outlet.stop();
-    call?.dropDraft();
+    call?.fallSilent();
   }
 
   function tell(event: VoiceServerEvent): void {
     if (event.type === 'voice.ended' && event.sessionId === call?.session.id) {
-      fallSilent();
+      // Not the outlet, which by now may carry a line that the learner is replaying.
+      call.fallSilent();
       call = undefined;
     }
     connection.send(event);

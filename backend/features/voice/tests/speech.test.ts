@@ -47,6 +47,22 @@ test('a pause silences the answer that was on its way', async () => {
   expect(server.speech.requests).toHaveLength(callsBefore);
 });
 
+test('a line that is replayed while its call closes is said to the end', async () => {
+  const call = await startCall(server);
+  await call.stayFor(2);
+  const model = server.tutor.hold();
+  await call.send(turn('Hola'));
+  await call.send({ type: 'voice.stop' });
+  server.speech.fault = 'stall';
+  await call.send(say('Buenos días.'));
+  model.release();
+  await call.socket.next('voice.ended');
+  await server.advance(10_000);
+  server.speech.fault = null;
+
+  expect(await call.socket.next('speech.done')).toMatchObject({ clientId: 'a' });
+});
+
 test('a line is said without credit, and a slow one is longer', async () => {
   const socket = await connect();
   async function bytesOf(event) {
