@@ -111,6 +111,7 @@ export const appConfig: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   locales: Object.fromEntries(LANG_CODES.map((lang) => [lang, nativeTexts(lang)])),
+  updates: { enabled: false },
   plugins,
   extra: {
     serverUrl: serverOrigin(),

@@ -58,7 +58,7 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
 const useStyles = themedStyles(({ colors }) => ({
   dialog: {
     flexGrow: 0,
-    maxHeight: '80%',
+    maxHeight: '90%',
     marginHorizontal: space.gutter,
     borderRadius: radius.xxl,
     backgroundColor: colors.card,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { space, type Tone } from '@/config/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 
 import { PressableCard } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -19,9 +20,10 @@ interface FeatureCardProps {
 }
 
 export function FeatureCard({ icon, tone, title, description, tag, ...press }: FeatureCardProps) {
+  const isLargeText = useLargeText();
   return (
     <PressableCard style={styles.card} {...press}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.words}>
         <View style={styles.titleLine}>
           <Text weight="semibold" tone="heading" style={styles.title}>

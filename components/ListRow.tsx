@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space, type Tone } from '@/config/theme';
 import type { LangCode } from '@/domain/languages';
+import { useLargeText } from '@/hooks/useLargeText';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -28,9 +29,10 @@ export interface ListRowProps extends Pick<
 
 export function ListRow(props: ListRowProps) {
   const { title, lang, subtitle, icon, tone, leading, trailing, onPress, ...control } = props;
+  const isDecorated = !useLargeText();
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} size={40} /> : leading}
+      {isDecorated && (icon ? <IconTile icon={icon} tone={tone} size={40} /> : leading)}
       <View style={styles.words}>
         <Text weight="medium" tone={tone === 'danger' ? 'danger' : 'heading'} lang={lang}>
           {title}
@@ -56,11 +58,12 @@ export function ListRow(props: ListRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.md,
     minHeight: 56,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: '25%' },
 });

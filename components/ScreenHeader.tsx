@@ -28,11 +28,18 @@ export function ScreenHeader({ title, titleLang, subtitle, right, onBack }: Scre
       <View style={styles.bar}>
         {onBack && <IconButton icon="arrow-back-outline" label={t('back')} onPress={onBack} />}
         <View style={[styles.titles, !onBack && styles.titlesAtEdge]}>
-          <Text variant="heading" weight="bold" headingLevel={1} lang={titleLang} numberOfLines={2}>
+          <Text
+            inBar
+            variant="heading"
+            weight="bold"
+            headingLevel={1}
+            lang={titleLang}
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" tone="quiet" numberOfLines={1}>
+            <Text inBar variant="caption" tone="quiet" numberOfLines={1}>
               {subtitle}
             </Text>
           )}

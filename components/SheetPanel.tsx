@@ -78,5 +78,5 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   content: { gap: space.lg, paddingTop: space.xs, paddingHorizontal: space.gutter },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

@@ -6,7 +6,7 @@ import type { LangCode } from '@/domain/languages';
 import { useTheme } from '@/hooks/useTheme';
 import { useInterfaceLang } from '@/state/interfaceLang';
 
-import { fontStyle, type TextVariant, type TextWeight } from './typography';
+import { fontStyle, MAX_SCALES, type TextVariant, type TextWeight } from './typography';
 
 /** `neutral` is the quiet text for a fill or a tint; `inverse` is white, for gradients. */
 export type TextTone = Tone | 'heading' | 'body' | 'quiet' | 'inverse';
@@ -21,6 +21,8 @@ interface Look {
 
 interface TextProps extends Omit<NativeTextProps, 'lang'>, Look {
   centered?: boolean;
+  /** In a header or a row of controls, which must leave the screen to its content. */
+  inBar?: boolean;
   /** Lists the text among a screen reader's headings. A screen's header is level 1. */
   headingLevel?: 1 | 2 | 3;
 }
@@ -49,21 +51,24 @@ export function Text(props: TextProps) {
     headingLevel,
     tone = outer.tone ?? (headingLevel ? 'heading' : 'body'),
     centered,
+    inBar,
     style,
     ...rest
   } = props;
   const theme = useTheme();
   const { lang: interfaceLang } = useInterfaceLang();
   const look = useMemo(() => ({ variant, weight, tone, lang }), [variant, weight, tone, lang]);
+  const maxScale = MAX_SCALES[inBar ? 'bar' : variant];
 
   return (
     <OuterLook value={look}>
       <NativeText
         lang={lang}
         accessibilityLanguage={lang}
+        maxFontSizeMultiplier={maxScale}
         {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
         style={[
-          fontStyle(lang ?? interfaceLang, variant, weight),
+          fontStyle(lang ?? interfaceLang, variant, weight, maxScale),
           { color: toneColor(theme, tone) },
           centered && { textAlign: 'center' },
           style,

@@ -39,29 +39,45 @@ const SYSTEM_SCRIPTS: Partial<Record<string, { iosFamily: string; lineRatio: num
   ja: { iosFamily: 'Hiragino Sans', lineRatio: 1.5 },
 };
 
+/** As on both phone systems, headings and pinned bars grow less than the rest of the text. */
+export const MAX_SCALES: Partial<Record<TextVariant | 'bar', number>> = {
+  subheading: 1.8,
+  heading: 1.65,
+  title: 1.45,
+  display: 1.25,
+  bar: 1.2,
+};
+
 /** Phones scale points by the reader's text size. Browsers do that only for `rem`. */
-export function scalable(points: number): number {
+export function scalable(points: number, maxScale?: number): number {
+  if (Platform.OS !== 'web') return points;
+  const rem = `${points / 16}rem`;
   // react-native-web takes CSS lengths, which React Native's types do not describe.
-  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+  return (maxScale ? `min(${rem}, ${points * maxScale}px)` : rem) as unknown as number;
 }
 
 type Font = Pick<TextStyle, 'fontFamily' | 'fontWeight' | 'fontSize' | 'lineHeight'>;
 
-export function fontStyle(lang: string, variant: TextVariant, weight?: TextWeight): Font {
+export function fontStyle(
+  lang: string,
+  variant: TextVariant,
+  weight?: TextWeight,
+  maxScale?: number
+): Font {
   const { size, line, weight: usualWeight } = VARIANTS[variant];
   const { inter, system } = WEIGHTS[weight ?? usualWeight];
   const script = SYSTEM_SCRIPTS[lang];
   if (!script) {
     return {
       fontFamily: Platform.select({ web: `${inter}, sans-serif`, default: inter }),
-      fontSize: scalable(size),
-      lineHeight: scalable(line),
+      fontSize: scalable(size, maxScale),
+      lineHeight: scalable(line, maxScale),
     };
   }
   return {
     fontFamily: Platform.select({ ios: script.iosFamily, default: 'sans-serif' }),
     fontWeight: system,
-    fontSize: scalable(size),
-    lineHeight: scalable(Math.round(size * script.lineRatio)),
+    fontSize: scalable(size, maxScale),
+    lineHeight: scalable(Math.round(size * script.lineRatio), maxScale),
   };
 }

@@ -15,7 +15,7 @@ export function StandInLabel({ isTutorInView }: { isTutorInView: boolean }) {
   if (!isTutorInView || !info?.tutorIsStandIn) return null;
   return (
     <View role="complementary" style={[styles.band, { paddingTop: insets.top + space.xs }]}>
-      <Text centered variant="caption" tone="neutral">
+      <Text inBar centered variant="caption" tone="neutral">
         Stand-in tutor. Set TUTOR_URL for a real model.
       </Text>
     </View>

@@ -24,7 +24,7 @@ test('a host creates a room, invites by link, removes someone and leaves', async
   await expect(page.getByLabel('You, host, Muted')).toBeVisible();
 
   await button(page, 'Invite').click();
-  await expect(page.getByText("The room's link is copied.")).toBeVisible();
+  await expect(page.getByText('The room’s link is copied.')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(page.url());
   for (const guest of [ben, cleo]) await join(guest, page.url().split('/').at(-1));
   await expectAccessible(page);

@@ -3,12 +3,14 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useServerEvent } from '@/hooks/useRealtime';
+import { preferencesSchema } from '@/schemas/accounts';
 import { useInterfaceLang } from '@/state/interfaceLang';
 import { api, queryClient } from '@/state/server';
 import { setProfile, useSession } from '@/state/session';
 
-export function deviceTimezone(): string | null {
-  return getCalendars()[0].timeZone;
+/** Missing if the device names a zone that the server would refuse, such as `Etc/Unknown`. */
+export function deviceTimezone(): string | undefined {
+  return preferencesSchema.shape.timezone.safeParse(getCalendars()[0].timeZone).data;
 }
 
 async function sendChanges(): Promise<void> {

@@ -42,10 +42,10 @@ function Banner({ code }: { code: BadgeCode }) {
         </Motion>
       </Motion>
       <View style={styles.words}>
-        <Text weight="semibold" tone="heading" numberOfLines={2}>
+        <Text weight="semibold" tone="heading">
           {news}
         </Text>
-        <Text variant="small" tone="quiet" numberOfLines={1}>
+        <Text variant="small" tone="quiet">
           {t(`badges.${code}.rule`)}
         </Text>
       </View>

@@ -6,6 +6,7 @@ import { Hero } from '@/components/Hero';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { radius, space } from '@/config/theme';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useProfile } from '@/hooks/useProfile';
 import { useTheme } from '@/hooks/useTheme';
 import { STREAK_MIN_MESSAGES, STREAK_MIN_SECONDS, type ProgressSummary } from '@/schemas/progress';
@@ -19,6 +20,7 @@ export function StreakHero({ summary }: { summary: ProgressSummary }) {
   const { t } = useTranslation('progress');
   const { colors } = useTheme();
   const profile = useProfile();
+  const isLargeText = useLargeText();
 
   return (
     <Hero>
@@ -26,7 +28,7 @@ export function StreakHero({ summary }: { summary: ProgressSummary }) {
         <View style={[styles.ring, { borderColor: colors.inverseLine }]}>
           <Avatar person={profile} size={80} />
         </View>
-        <View style={styles.words}>
+        <View style={[styles.words, isLargeText && styles.wordsBelow]}>
           <Text variant="title" tone="inverse" headingLevel={2}>
             {profile.displayName}
           </Text>
@@ -56,5 +58,6 @@ const styles = StyleSheet.create({
   learner: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
   ring: { borderWidth: 3, borderRadius: radius.round },
   words: { flexGrow: 1, flexBasis: 136, gap: space.xs },
+  wordsBelow: { flexBasis: '100%' },
   goal: { gap: space.sm },
 });

@@ -7,14 +7,14 @@ import { NATIVE_NAMES } from '@/domain/languages';
 import { useInterestLabel } from '@/hooks/useInterestLabel';
 import { useProfile } from '@/hooks/useProfile';
 
-const BETWEEN_ITEMS = ' · ';
+const BETWEEN_ITEMS = '\u00a0· ';
 
 export function LearningGroup() {
   const { t } = useTranslation('settings');
   const router = useRouter();
   const labelOf = useInterestLabel();
   const { learning, interests } = useProfile();
-  const courses = learning.map(({ lang, level }) => `${NATIVE_NAMES[lang]} ${level}`);
+  const courses = learning.map(({ lang, level }) => `${NATIVE_NAMES[lang]}\u00a0${level}`);
 
   return (
     <ListGroup title={t('groups.learning')}>

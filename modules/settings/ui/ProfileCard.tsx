@@ -6,16 +6,18 @@ import { Avatar } from '@/components/Avatar';
 import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useLargeText } from '@/hooks/useLargeText';
 import { useProfile } from '@/hooks/useProfile';
 
 export function ProfileCard() {
   const { t } = useTranslation('settings');
   const router = useRouter();
   const profile = useProfile();
+  const isLargeText = useLargeText();
 
   return (
     <PressableCard onPress={() => router.push('/settings/profile')} style={styles.card}>
-      <Avatar person={profile} size={64} />
+      {!isLargeText && <Avatar person={profile} size={64} />}
       <View style={styles.words}>
         <Text variant="subheading" tone="heading" numberOfLines={1}>
           {profile.displayName}

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -8,14 +9,16 @@ import { queryClient } from '@/state/server';
 
 import { GoHomeButton } from './GoHomeButton';
 
-export function CrashedScreen({ retry }: ErrorBoundaryProps) {
+export function CrashedScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation(['shell', 'common']);
   const isOffline = useConnectivity() === 'offline';
 
   function retryAfresh(): void {
     // A cached answer may be what broke the screen. Offline, nothing could take its place.
     if (!isOffline) queryClient.removeQueries({ type: 'inactive' });
-    void retry();
+    // React never asks twice for a part of the web app that failed to download.
+    const needsReload = error.name === 'AsyncRequireError' && !isOffline;
+    void (needsReload ? reloadAppAsync() : retry());
   }
 
   return (

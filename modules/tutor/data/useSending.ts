@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { SECOND_MS } from '@/domain/durations';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFeedbackAnnouncement } from '@/hooks/useAnnouncement';
 import { isRefusal, toFailure } from '@/lib/api';
 import { sendSchema, type Transcript } from '@/schemas/tutor';
 import { api, queryClient, trpc } from '@/state/server';
@@ -45,7 +45,7 @@ function useDelivery(sessionId: string) {
 export function useSending(transcript: Transcript, onOutOfCredit: () => void): Sending {
   const outgoing = useOutgoing(transcript.lang);
   const delivery = useDelivery(transcript.id);
-  useAnnouncement(delivery.data?.reply);
+  useFeedbackAnnouncement(delivery.data?.reply, delivery.data?.corrections);
 
   const resume = useEffectEvent(() => {
     if (outgoing?.status === 'sending') delivery.mutate(outgoing);

@@ -62,7 +62,7 @@ function SideButton(props: ComponentProps<typeof IconButton>) {
   return (
     <View style={styles.side}>
       <IconButton variant="tinted" size={56} {...props} />
-      <Text aria-hidden centered variant="caption" weight="medium" tone="quiet">
+      <Text aria-hidden inBar centered variant="caption" weight="medium" tone="quiet">
         {props.label}
       </Text>
     </View>

@@ -6,6 +6,7 @@ import { Bubble } from '@/components/Bubble';
 import { MessageList } from '@/components/MessageList';
 import { space } from '@/config/theme';
 import type { LangCode } from '@/domain/languages';
+import { useFeedbackAnnouncement } from '@/hooks/useAnnouncement';
 import { stopReciting } from '@/lib/speech/recite';
 import { GrowingBubble, TranscriptRow, WrenBubble } from '@/modules/tutor';
 
@@ -32,6 +33,14 @@ export function Captions({ call: { store, lang, pause }, session: { id, opener }
   useEffect(() => {
     if (isLive) stopReciting();
   }, [isLive]);
+
+  // A screen reader need not repeat what Wren says aloud.
+  const isSilent = useStore(store, (state) => state.voice === 'captions');
+  const [learnerLine, answer] = exchanges.findLast(({ saved }) => saved)?.saved ?? [];
+  useFeedbackAnnouncement(
+    isSilent ? (answer?.text ?? opener) : undefined,
+    learnerLine?.corrections
+  );
 
   const rows = useMemo(
     (): Row[] => [{ turnId: 'opener', text: opener }, ...exchanges],

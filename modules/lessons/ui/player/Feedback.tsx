@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { space } from '@/config/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useFeedbackAnnouncement } from '@/hooks/useAnnouncement';
 import { TranscriptRow } from '@/modules/tutor';
 import type { Attempt } from '@/schemas/lessons';
 
@@ -55,7 +55,7 @@ function VerdictNotice({ attempt }: { attempt: Attempt }) {
   const { t } = useTranslation('lessons');
   const verdict = attempt.learnerLine.checked ? attempt.verdict : 'unchecked';
   const message = t(`verdicts.${verdict}`);
-  useAnnouncement(message);
+  useFeedbackAnnouncement(message, attempt.learnerLine.corrections);
   return <Notice message={message} {...VERDICT_LOOKS[verdict]} />;
 }
 

@@ -104,7 +104,7 @@ function Control(button: ComponentProps<typeof IconButton>) {
   return (
     <View style={styles.control}>
       <IconButton variant="tinted" size={48} {...button} />
-      <Text aria-hidden centered variant="caption" tone="quiet">
+      <Text aria-hidden inBar centered variant="caption" tone="quiet">
         {button.label}
       </Text>
     </View>
