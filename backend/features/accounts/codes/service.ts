@@ -8,6 +8,7 @@ import {
   holdLock,
   inTransaction,
   newToken,
+  refundAllowance,
   Refusal,
   spendAllowance,
   texts,
@@ -100,6 +101,7 @@ export async function sendCode(
   } catch (error) {
     platform.logger.error({ error }, 'sign-in mail was not sent');
     await store.deleteCodes(platform.db, [issued.stored]);
+    await refundAllowance(platform, CODES_PER_ADDRESS, issued.stored.emailHash);
     throw new Refusal('SERVICE_UNAVAILABLE', 'accounts:refusals.mailNotSent');
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createLogger } from '@/backend/platform/logger';
 import { HOUR_MS, MINUTE_MS } from '@/domain/durations';
 import { clientOf } from '@/tests/support/client';
 import { freshEmail, startTestServer } from '@/tests/support/server';
@@ -164,4 +165,20 @@ test('a mail that fails is reported, and its retry sends one', async () => {
   expect(failed.body.error.reason).toBe('accounts:refusals.mailNotSent');
   expect(retried.status).toBe(200);
   expect(send).toHaveBeenCalledTimes(2);
+});
+
+test('tries made while mail was down do not lock the address out afterwards', async () => {
+  const send = jest.fn().mockRejectedValue(new Error('No mail server'));
+  const flaky = await startTestServer({
+    ports: { mailer: { send } },
+    logger: createLogger('silent'),
+  });
+  const tryStart = () => flaky.nobody.post('/auth/email/start', { email: 'ana@example.com' });
+
+  for (let tries = 0; tries < 10; tries += 1) await tryStart();
+  send.mockResolvedValue(undefined);
+  const { status } = await tryStart();
+  await flaky.stop();
+
+  expect(status).toBe(200);
 });
