@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { Refusal, spendAllowance, type Platform, type RateLimit } from '@/backend/platform';
+import {
+  notFound,
+  Refusal,
+  spendAllowance,
+  type Platform,
+  type RateLimit,
+} from '@/backend/platform';
 import type { StoreTransaction, Validity } from '@/backend/ports/receipts';
 import { MINUTE_MS } from '@/domain/durations';
 import { isPlan, PRODUCTS, type ProductId } from '@/domain/plans';
 import type { Profile } from '@/schemas/accounts';
 
+import { findProfile } from '../../accounts';
 import { announceBalance, withLedger } from '../ledger/balance';
 import { findGrantsExpiringAfter, insertGrant } from '../ledger/grantStore';
 import { planStart, validityFrom } from './rules';
@@ -21,6 +28,10 @@ interface NewGrant extends Validity {
 }
 
 async function addGrant(tx: Platform, grant: NewGrant): Promise<void> {
+  // The account may have been deleted, and its ledger erased, while the store was being asked.
+  const owner = await findProfile(tx.db, grant.userId);
+  if (owner?.status === 'deleted') throw notFound();
+
   const { voiceSeconds, messages } = PRODUCTS[grant.product];
   await insertGrant(tx.db, { ...grant, voiceSeconds, messages });
   await announceBalance(tx, grant.userId);

@@ -196,3 +196,17 @@ test('the ledger is exported, then erased with the account, whose receipts stay 
     refusal('billing:refusals.receiptUsed')
   );
 });
+
+test('a receipt that is being checked as its account is deleted stays unused', async () => {
+  const leaver = await server.addLearner();
+  const receipt = issueReceipt('instant', server.clock.now());
+  async function verify() {
+    await leaver.api.account.delete.mutate({ confirmation: 'DELETE' });
+    return standInReceipts.verify(receipt);
+  }
+
+  await expect(
+    redeemReceipt({ ...server.platform, receipts: { verify } }, leaver.profile, receipt)
+  ).rejects.toMatchObject({ code: 'NOT_FOUND' });
+  expect(await redeem(await server.addLearner(), receipt)).toMatchObject({ messages: 60 });
+});
