@@ -22,6 +22,8 @@ export interface CreditGrant {
   usedMessages: number;
   validFrom: string;
   expiresAt: string;
+  /** The `storeTxnId` of its payment, unless it was a gift from staff. */
+  purchaseRef: string;
   /** False for a period that is paid for and begins at the next renewal. */
   hasStarted: boolean;
 }

@@ -20,6 +20,7 @@ function toCreditGrant(grant: Grant, now: Date): CreditGrant {
     usedMessages: grant.usedMessages,
     validFrom: grant.validFrom.toISOString(),
     expiresAt: grant.expiresAt.toISOString(),
+    purchaseRef: grant.purchaseRef,
     hasStarted: grant.validFrom <= now,
   };
 }
