@@ -1,9 +1,9 @@
 import { notify } from '@/backend/realtime';
 
 import { accessEnded, erasingAccount, exportingAccount } from '../accounts';
-import { blockAdded, blockLifted, findingContacts, gatheringEvidence } from '../safety';
+import { blockAdded, findingContacts, gatheringEvidence } from '../safety';
 import { standingIn, type Bond } from './friendships/rules';
-import { followBlock, followUnblock } from './friendships/service';
+import { followBlock } from './friendships/service';
 import { endFriendshipsOf, findFriendship, friendshipsOf } from './friendships/store';
 import { withdrawInvitationsOf } from './invitations/service';
 import { blankMessagesWrittenBy, lastMessagesOf, messagesWrittenBy } from './messages/store';
@@ -15,7 +15,6 @@ function otherIn({ requesterId, addresseeId }: Bond, learnerId: string): string 
 
 export const friendListeners = [
   blockAdded.listen(followBlock),
-  blockLifted.listen(followUnblock),
 
   // The reporter's own request is no contact, or anyone could report anyone.
   findingContacts.listen(async ({ db }, { reporterId, targetId }) => {

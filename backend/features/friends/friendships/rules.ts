@@ -1,7 +1,6 @@
 import { DAY_MS } from '@/domain/durations';
 import type { Standing } from '@/schemas/friends';
 
-import type { Block } from '../../safety';
 import type { Friendship } from '../tables';
 
 const ASK_AGAIN_AFTER_MS = 7 * DAY_MS;
@@ -42,15 +41,12 @@ export function afterRequest(
     : { ...fresh, state: 'pending' };
 }
 
-/** To the one who is blocked, it looks like being removed, or like a request that goes unanswered. */
-export function afterBlock(
-  bond: Bond | undefined,
-  { blockedId }: Block,
-  now: Date
-): Bond | undefined {
-  if (!bond || bond.state === 'ended') return bond;
-
-  const isTheirRequest = bond.state !== 'accepted' && bond.requesterId === blockedId;
-  if (!isTheirRequest) return { ...bond, state: 'ended', activeAt: now };
-  return bond.state === 'pending' ? { ...bond, state: 'blocked', activeAt: now } : bond;
+/**
+ * To the one who is blocked, it looks like being removed, or like a request that goes unanswered.
+ * Lifting the block undoes none of it: that would show it up, or let a request be sent again.
+ */
+export function afterBlock(bond: Bond | undefined, now: Date): Bond | undefined {
+  if (bond?.state === 'accepted') return { ...bond, state: 'ended', activeAt: now };
+  if (bond?.state === 'pending') return { ...bond, state: 'blocked', activeAt: now };
+  return bond;
 }

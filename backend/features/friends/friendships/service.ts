@@ -109,14 +109,7 @@ export async function removeFriend(platform: Platform, pair: Pair): Promise<void
 
 export async function followBlock(tx: Platform, block: Block): Promise<void> {
   await changeBond(tx, [block.blockerId, block.blockedId], (bond, { now }) =>
-    afterBlock(bond, block, now)
-  );
-}
-
-/** The friendship does not come back, but either may now ask for it. */
-export async function followUnblock(tx: Platform, { blockerId, blockedId }: Block): Promise<void> {
-  await changeBond(tx, [blockerId, blockedId], (bond) =>
-    bond?.state === 'blocked' ? { ...bond, state: 'ended' } : bond
+    afterBlock(bond, now)
   );
 }
 

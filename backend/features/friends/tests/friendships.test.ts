@@ -82,10 +82,32 @@ test('someone blocked is answered as a stranger is, and reaches nobody', async (
   await expect(ana.api.friends.request.mutate(about(ben))).rejects.toMatchObject(
     refusal('friends:refusals.unblockFirst')
   );
-
-  await ana.api.safety.unblock.mutate(about(ben));
-  expect(await standing(ben, ana)).toBe('none');
 });
+
+test('lifting a block does not show that there was one, and the blocker can then befriend', async () => {
+  const [ana, ben] = await people(2);
+  await ana.api.safety.block.mutate(about(ben));
+  await ben.api.friends.request.mutate(about(ana));
+  await ana.api.safety.unblock.mutate(about(ben));
+
+  expect(await standing(ben, ana)).toBe('requested');
+  expect(await received(ben, 'friends.changed')).toHaveLength(1);
+  expect(await ana.api.friends.request.mutate(about(ben))).toEqual({ standing: 'friends' });
+});
+
+test.each(['declined', 'unanswered'])(
+  'blocking and unblocking is no way to repeat a request that is %s',
+  async (fate) => {
+    const [ana, ben] = await people(2);
+    await ben.api.friends.request.mutate(about(ana));
+    if (fate === 'declined') await ana.api.friends.decline.mutate(about(ben));
+    await ben.api.safety.block.mutate(about(ana));
+    await ben.api.safety.unblock.mutate(about(ana));
+
+    expect(await ben.api.friends.request.mutate(about(ana))).toEqual({ standing: 'requested' });
+    expect(await received(ana, 'friends.requested')).toHaveLength(1);
+  }
+);
 
 test('a removed friend cannot write, and a new friendship carries on the old chat', async () => {
   const [ana, ben] = await people(2);
@@ -180,7 +202,7 @@ test('whatever came before a block, no request gets through it', () => {
       fc.nat(20),
       ({ sides: [requesterId, addresseeId], state }, blockDay, wait) => {
         const bond = { requesterId, addresseeId, state, activeAt: day(0) };
-        const blocked = afterBlock(bond, { blockerId: 'ana', blockedId: 'ben' }, day(blockDay));
+        const blocked = afterBlock(bond, day(blockDay));
         const now = day(blockDay + wait);
         const asked = afterRequest(
           blocked,
