@@ -6,9 +6,6 @@ import { countCharacters, tidyLine, tidyText } from '@/domain/text';
 
 import type { RefusalReason } from './refusal';
 
-// One character can carry any number of marks, so its size needs a bound of its own.
-const MAX_UTF16_UNITS_PER_CHARACTER = 16;
-
 export const idSchema = z.uuid().toLowerCase();
 export const langSchema = z.enum(LANG_CODES);
 export const levelSchema = z.enum(LEVELS);
@@ -25,7 +22,6 @@ interface TextRule {
 
 function withLength(schema: z.ZodString, { min, max, reason }: TextRule) {
   return schema.refine((text) => {
-    if (text.length > max * MAX_UTF16_UNITS_PER_CHARACTER) return false;
     const length = countCharacters(text);
     return length >= min && length <= max;
   }, reason);
