@@ -58,6 +58,23 @@ test('with the server gone, History and Friends are read, and three messages wai
   ]);
 });
 
+test('a chat that is read and closed offline is read at once, and for its sender later', async ({
+  page,
+  link,
+}) => {
+  link.cut();
+  await page.getByRole('tab', { name: /^Friends.*1/ }).click();
+  await page.getByRole('button', { name: '1 unread message' }).click();
+  await expect(logOf(page)).toContainText('¿Dónde estás?');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('tab', { name: 'Friends', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 unread message' })).toBeHidden();
+
+  await page.reload();
+  link.restore();
+  expect(await ben.socket.next('dm.read')).toMatchObject({ upToSeq: 1 });
+});
+
 test('a queued message outlives a cache of 3 MB that cannot be read', async ({
   page,
   link,

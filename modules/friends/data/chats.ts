@@ -1,9 +1,6 @@
-import { focusManager, queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { useRealtimeStatus } from '@/hooks/useRealtime';
-import { usePorts } from '@/lib/ports';
 import type { DirectMessage, Friend, Reading } from '@/schemas/friends';
 import { api, queryClient } from '@/state/server';
 
@@ -77,22 +74,4 @@ export function useOlderMessages(friendId: string, chat: Chat) {
     if (exist && !isPending) mutate();
   }
   return { exist, isPending, isError, load };
-}
-
-const subscribeToAppFocus = (redraw: () => void) => focusManager.subscribe(redraw);
-
-/** Tells the server what has been read, for as long as the learner can see the chat. */
-export function useReportReading(friendId: string, chat: Chat): void {
-  const { realtime } = usePorts();
-  const isAppInFront = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
-  const isInView = useIsFocused() && isAppInFront;
-  const isLinked = useRealtimeStatus() === 'ready';
-  // With none of theirs at hand, some may still lie unread on an earlier page.
-  const isAllRead = Boolean(chat.findLast(({ fromId }) => fromId === friendId)?.readAt);
-  const upToSeq = isAllRead ? undefined : chat.at(-1)?.seq;
-
-  useEffect(() => {
-    if (isInView && isLinked && upToSeq)
-      realtime.send({ type: 'dm.read', userId: friendId, upToSeq });
-  }, [realtime, friendId, isInView, isLinked, upToSeq]);
 }

@@ -10,6 +10,7 @@ import { startCourier } from '../logic/courier';
 import { catchUpRecentChats, keepMessage, keepReading } from './chats';
 import { useFriends, useRequests } from './friends';
 import { outbox } from './outbox';
+import { receipts } from './reading';
 import { reread } from './reread';
 
 // A message and the word that it was read come close together, and need only one new count.
@@ -28,6 +29,7 @@ function followEvents({ realtime, clock }: Ports, learnerId: string): Cancel {
 
   return cancelAll(
     () => cancelRecount?.(),
+    receipts.followUp(realtime),
     realtime.on('dm.sent', (message) => {
       keepMessage(message.toId, message);
       recountSoon();

@@ -69,12 +69,15 @@ export async function readMessages(
   report: ReadReport
 ): Promise<void> {
   const now = platform.clock.now();
-  const upToSeq = await markRead(platform.db, readerId, report, now);
-  if (upToSeq === null) return;
+  const lastMarkedSeq = await markRead(platform.db, readerId, report, now);
+  const reading = { readerId, senderId: report.userId, readAt: now.toISOString() };
 
-  const reading = { readerId, senderId: report.userId, upToSeq, readAt: now.toISOString() };
-  notify(platform, reading.senderId, { type: 'dm.read', ...reading });
-  notify(platform, readerId, { type: 'dm.read', ...reading });
+  // Also when nothing was left to mark: the app repeats a report until it is confirmed.
+  const upToSeq = report.upToSeq ?? lastMarkedSeq;
+  if (upToSeq !== null) notify(platform, readerId, { type: 'dm.read', ...reading, upToSeq });
+  if (lastMarkedSeq === null) return;
+
+  notify(platform, reading.senderId, { type: 'dm.read', ...reading, upToSeq: lastMarkedSeq });
   await forgetReminder(platform.db, readerId);
 }
 

@@ -80,6 +80,17 @@ test('reading on one device clears the count on the other, as far as was seen', 
   ]);
 });
 
+test('a reading is confirmed as far as it went, and a repeat to the reader alone', async () => {
+  const [ana, ben] = await friends();
+  await tell(ana, ben, 'uno');
+  await tell(ben, ana, 'dos');
+  ben.socket.send({ type: 'dm.read', userId: ana.id, upToSeq: 2 });
+  ben.socket.send({ type: 'dm.read', userId: ana.id, upToSeq: 2 });
+
+  expect(await received(ben, 'dm.read')).toMatchObject([{ upToSeq: 2 }, { upToSeq: 2 }]);
+  expect(await received(ana, 'dm.read')).toMatchObject([{ upToSeq: 1 }]);
+});
+
 test('history comes in pages, the newest page first', async () => {
   const [ana, ben] = await friends();
   await seedChat(east.platform, ana, ben, 80);

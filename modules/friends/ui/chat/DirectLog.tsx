@@ -9,8 +9,9 @@ import { Text } from '@/components/Text';
 import type { Person } from '@/schemas/accounts';
 import { useStoredValue } from '@/state/accountStorage';
 
-import { useChat, useOlderMessages, useReportReading } from '../../data/chats';
+import { useChat, useOlderMessages } from '../../data/chats';
 import { outbox } from '../../data/outbox';
+import { useReportReading } from '../../data/reading';
 import { linesOf, type Chat, type ChatLine } from '../../logic/chat';
 import { QueuedLine, StoredLine } from './lines';
 
