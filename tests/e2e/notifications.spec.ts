@@ -48,3 +48,30 @@ test('a notification opens its chat, and the open chat gets none', async ({
   await cleo.api.friends.request.mutate({ userId: learner.id });
   await expect.poll(() => shownOn(page)).toEqual(['Cleo: Wants to be friends']);
 });
+
+test('what came while the link was down is notified when it is back, and nothing older', async ({
+  page,
+  link,
+  server,
+  learner,
+}) => {
+  const ben = await addPeer(server, { displayName: 'Ben' });
+  const dan = await addPeer(server, { displayName: 'Dan' });
+  const cleo = await server.addLearner({ displayName: 'Cleo' });
+  for (const friend of [ben, dan]) await befriend(learner, friend);
+  await tell(dan, learner, 'Ayer');
+  await page.goto('/friends');
+  await page.getByRole('button', { name: 'Turn on' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByRole('switch', { name: 'Notifications' })).toBeChecked();
+
+  link.cut();
+  await expect(page.getByRole('switch', { name: 'Notifications' })).toBeDisabled();
+  await tell(ben, learner, 'Hola');
+  await cleo.api.friends.request.mutate({ userId: learner.id });
+  link.restore();
+
+  await expect
+    .poll(async () => (await shownOn(page)).sort())
+    .toEqual(['Ben: Hola', 'Cleo: Wants to be friends']);
+});

@@ -13,7 +13,7 @@ import type { LocalNotice, Notifier } from '@/lib/ports/notifier';
 import { useSetPreferences } from '@/modules/accounts';
 import { useSession } from '@/state/session';
 
-import { chatPath, FRIENDS_PATH } from '../logic/paths';
+import { chatPath } from '../logic/paths';
 
 /** The account's wish for notifications, and this device's permission to show them. */
 export function useNotificationSetting() {
@@ -62,21 +62,13 @@ function dismissAllAtSignOut(notifier: Notifier): Cancel {
   });
 }
 
-/** Posts notifications, follows taps on them, and takes back those that no longer hold. */
-export function useNotifications(): void {
-  const { t } = useTranslation('friends');
+/** Follows taps on notifications, and takes back those that no longer hold. */
+export function useFriendNotifications(): void {
   const { notifier } = usePorts();
   const router = useRouter();
   const learnerId = useProfile().id;
   const openPath = usePathname();
-  const notify = useNotify();
 
-  useServerEvent('dm.message', ({ fromId, senderName, text }) =>
-    notify({ path: chatPath(fromId), title: senderName, body: text })
-  );
-  useServerEvent('friends.requested', ({ person }) =>
-    notify({ path: FRIENDS_PATH, title: person.displayName, body: t('requests.wants') })
-  );
   useServerEvent('friends.changed', ({ userId }) => notifier.dismiss(chatPath(userId)));
   useServerEvent('dm.read', async ({ readerId, senderId }) => {
     if (readerId === learnerId) await notifier.dismiss(chatPath(senderId));

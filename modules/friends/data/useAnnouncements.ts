@@ -1,0 +1,58 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServerEvent } from '@/hooks/useRealtime';
+import type { LocalNotice } from '@/lib/ports/notifier';
+import type { Person } from '@/schemas/accounts';
+import type { DirectMessage, Friend } from '@/schemas/friends';
+
+import { chatPath, FRIENDS_PATH } from '../logic/paths';
+import { useFriends, useRequests } from './friends';
+import { useNotify } from './notifications';
+
+type News = Omit<LocalNotice, 'category'> & { id: string };
+
+function newsOfMessage({ id, fromId, text }: DirectMessage, senderName: string): News {
+  return { id, path: chatPath(fromId), title: senderName, body: text };
+}
+
+function newsFrom({ person, lastMessage, unreadCount }: Friend): News[] {
+  const isUnread = unreadCount > 0 && lastMessage?.fromId === person.id;
+  return isUnread ? [newsOfMessage(lastMessage, person.displayName)] : [];
+}
+
+/** Announces what it is handed, and what turns up in `waiting` because the socket missed it. */
+function useAnnouncer(waiting: News[] | undefined): (news: News) => void {
+  const notify = useNotify();
+  const knownIds = useRef<Set<string>>(undefined);
+
+  function announce({ id, ...notice }: News): void {
+    knownIds.current?.add(id);
+    void notify(notice);
+  }
+
+  useEffect(() => {
+    if (!waiting) return;
+    const known = knownIds.current ?? new Set(waiting.map(({ id }) => id));
+    knownIds.current = known;
+    waiting.filter(({ id }) => !known.has(id)).forEach(announce);
+  });
+
+  return announce;
+}
+
+/** Posts a notification for each message and request, also for those that came while offline. */
+export function useAnnouncements(): void {
+  const { t } = useTranslation('friends');
+  const friends = useFriends().data?.pages[0]?.items;
+  const requesters = useRequests().data?.pages[0]?.items;
+
+  function newsOfRequest({ id, displayName }: Person): News {
+    return { id, path: FRIENDS_PATH, title: displayName, body: t('requests.wants') };
+  }
+
+  const announceMessage = useAnnouncer(friends?.flatMap(newsFrom));
+  const announceRequest = useAnnouncer(requesters?.map(newsOfRequest));
+  useServerEvent('dm.message', (event) => announceMessage(newsOfMessage(event, event.senderName)));
+  useServerEvent('friends.requested', ({ person }) => announceRequest(newsOfRequest(person)));
+}
