@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { useNameOf } from '@/hooks/useNameOf';
+import { useOfflineReason } from '@/hooks/useOfflineReason';
 
 import { useUnblock } from '../data/people';
 import { BlockQuestion } from './BlockQuestion';
@@ -55,6 +56,8 @@ function SafetyActions({
 }: SubjectProps & { onChoose: (step: Step) => void }) {
   const { t } = useTranslation('safety');
   const unblock = useUnblock(subject.person);
+  const offlineReason = useOfflineReason();
+  const isOffline = offlineReason !== undefined;
 
   return (
     <ListGroup>
@@ -62,7 +65,8 @@ function SafetyActions({
         icon="flag-outline"
         tone="warning"
         title={t('report.action')}
-        subtitle={t('report.hint')}
+        subtitle={offlineReason ?? t('report.hint')}
+        disabled={isOffline}
         onPress={() => onChoose('report')}
       />
       {subject.isBlocked ? (
@@ -70,7 +74,8 @@ function SafetyActions({
           icon="ban-outline"
           tone="neutral"
           title={t('unblock.action')}
-          disabled={unblock.isPending}
+          subtitle={offlineReason}
+          disabled={isOffline || unblock.isPending}
           onPress={() => unblock.mutate({ userId: subject.person.id }, { onSettled: onClose })}
         />
       ) : (
@@ -78,7 +83,8 @@ function SafetyActions({
           icon="ban-outline"
           tone="danger"
           title={t('block.action')}
-          subtitle={t('block.hint')}
+          subtitle={offlineReason ?? t('block.hint')}
+          disabled={isOffline}
           onPress={() => onChoose('block')}
         />
       )}
