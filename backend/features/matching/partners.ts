@@ -12,7 +12,7 @@ import { matchPlaces, matchRequests, type RequestRow } from './tables';
 /** Two who met in the last day are paired only when both have waited this long for someone else. */
 export const NEW_FACES_FIRST_MS = 5 * SECOND_MS;
 
-export type Partner = Pick<RequestRow, 'id' | 'userId'>;
+type Partner = Pick<RequestRow, 'id' | 'userId'>;
 
 function mayMeet({ userId, createdAt }: RequestRow, now: Date): SQL | undefined {
   const waitedSince = subMilliseconds(now, NEW_FACES_FIRST_MS);
