@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import type { RefusalBody, RefusalReason } from '@/schemas/refusal';
 
-export type Failure =
+type Failure =
   | { kind: 'refusal'; refusal: RefusalBody }
   | { kind: 'unreachable'; isTimeout: boolean }
   | { kind: 'unexpected' };
@@ -34,6 +34,11 @@ export function toFailure(error: unknown): Failure {
     refusedCallSchema.safeParse(error).data?.data.refusal ??
     refusalBodySchema.safeParse(error).data;
   return refusal ? { kind: 'refusal', refusal } : { kind: 'unexpected' };
+}
+
+/** The server was reached and broke, so the same call may work a moment later. */
+export function isServerFault(error: unknown): boolean {
+  return toFailure(error).kind === 'unexpected' || isRefusal(error, 'server:refusals.unexpected');
 }
 
 export function isRefusal(error: unknown, reason: RefusalReason): boolean {

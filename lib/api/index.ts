@@ -1,10 +1,10 @@
-import type { inferRouterInputs, inferRouterOutputs } from '@trpc/server';
+import type { inferRouterInputs } from '@trpc/server';
 
 import type { Api } from '@/backend/trpc/api';
 
 export { createClients, type ApiClient } from './client';
-export { isRefusal, toFailure, type Failure } from './failure';
+export { isRefusal, isServerFault, toFailure } from './failure';
+export { BY_CURSOR } from './paging';
 
 export type { Api };
 export type ApiInputs = inferRouterInputs<Api>;
-export type ApiOutputs = inferRouterOutputs<Api>;

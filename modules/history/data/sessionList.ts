@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 
 import type { LangCode } from '@/domain/languages';
 import { useProfile } from '@/hooks/useProfile';
+import { BY_CURSOR } from '@/lib/api';
 import { forgetTranscript } from '@/modules/tutor';
 import type { HistoryPageRequest, SessionSummary } from '@/schemas/history';
 import type { Page } from '@/schemas/paging';
@@ -12,9 +13,7 @@ export type HistoryFilter = Pick<HistoryPageRequest, 'lang' | 'kind'>;
 type SessionPages = InfiniteData<Page<SessionSummary>>;
 
 export function useSessionPages(filter: HistoryFilter) {
-  const options = trpc.history.list.infiniteQueryOptions(filter, {
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  const options = trpc.history.list.infiniteQueryOptions(filter, BY_CURSOR);
   // The tab stays mounted under other screens. Subscribing again on return fetches it afresh.
   return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
 }

@@ -6,6 +6,7 @@ import { SECOND_MS } from '@/domain/durations';
 import { LANG_CODES, type LangCode } from '@/domain/languages';
 import { languagesOf } from '@/domain/partnerLevel';
 import { useProfile } from '@/hooks/useProfile';
+import { BY_CURSOR } from '@/lib/api';
 import { langSchema } from '@/schemas/common';
 import { trpc } from '@/state/server';
 
@@ -15,7 +16,7 @@ const REFRESH_EVERY_MS = 3 * SECOND_MS;
 export function useRoomList(lang: LangCode) {
   const options = trpc.rooms.list.infiniteQueryOptions(
     { lang },
-    { getNextPageParam: (page) => page.nextCursor, refetchInterval: REFRESH_EVERY_MS }
+    { ...BY_CURSOR, refetchInterval: REFRESH_EVERY_MS }
   );
   return useInfiniteQuery({ ...options, subscribed: useIsFocused() });
 }

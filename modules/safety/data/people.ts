@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/Toast';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useNameOf } from '@/hooks/useNameOf';
+import { BY_CURSOR } from '@/lib/api';
 import type { Person } from '@/schemas/accounts';
-import type { Page } from '@/schemas/paging';
 import { queryClient, trpc } from '@/state/server';
 
-const PAGING = { getNextPageParam: (page: Page<unknown>) => page.nextCursor };
-
 export function useBlockedPeople() {
-  return useInfiniteQuery(trpc.safety.blockedPeople.infiniteQueryOptions({}, PAGING));
+  return useInfiniteQuery(trpc.safety.blockedPeople.infiniteQueryOptions({}, BY_CURSOR));
 }
 
 export function useRecentPeople() {
-  return useInfiniteQuery(trpc.safety.recentPeople.infiniteQueryOptions({}, PAGING));
+  return useInfiniteQuery(trpc.safety.recentPeople.infiniteQueryOptions({}, BY_CURSOR));
 }
 
 /** A block changes every list that has people in it, whichever feature shows it. */

@@ -7,20 +7,18 @@ import { Card } from '@/components/Card';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/ScreenStates';
-import type { Page } from '@/schemas/paging';
+import { BY_CURSOR } from '@/lib/api';
 import { trpc } from '@/state/server';
 
 import { PaymentRow, UsageRow } from './rows';
 
-const paging = { getNextPageParam: (page: Page<unknown>) => page.nextCursor };
-
 export function UsageScreen() {
-  const query = useInfiniteQuery(trpc.billing.usage.infiniteQueryOptions({}, paging));
+  const query = useInfiniteQuery(trpc.billing.usage.infiniteQueryOptions({}, BY_CURSOR));
   return <AllLines history="usage" query={query} renderItem={(line) => <UsageRow line={line} />} />;
 }
 
 export function PaymentsScreen() {
-  const query = useInfiniteQuery(trpc.billing.payments.infiniteQueryOptions({}, paging));
+  const query = useInfiniteQuery(trpc.billing.payments.infiniteQueryOptions({}, BY_CURSOR));
   return (
     <AllLines
       history="payments"
