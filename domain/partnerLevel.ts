@@ -1,3 +1,4 @@
+import { courseIn } from './courses';
 import type { LangCode } from './languages';
 import type { Level } from './levels';
 
@@ -8,7 +9,7 @@ interface Speaker {
 
 /** The level at which someone meets partners. A language that they speak counts as C2. */
 export function levelIn({ learning, spokenLangs }: Speaker, lang: LangCode): Level | undefined {
-  const course = learning.find((learned) => learned.lang === lang);
+  const course = courseIn(learning, lang);
   if (course) return course.level;
   return spokenLangs.includes(lang) ? 'C2' : undefined;
 }

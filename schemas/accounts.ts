@@ -1,7 +1,6 @@
 import * as z from 'zod';
 
 import type { LangCode } from '@/domain/languages';
-import type { Level } from '@/domain/levels';
 
 import { langSchema, levelSchema, typedLine } from './common';
 
@@ -55,6 +54,9 @@ function isTimezone(timeZone: string): boolean {
   }
 }
 
+export const courseSchema = z.object({ lang: langSchema, level: levelSchema });
+export type Course = z.infer<typeof courseSchema>;
+
 const interestSchema = typedLine({
   min: 1,
   max: 30,
@@ -65,7 +67,7 @@ export const profileFormSchema = z.object({
   displayName: typedLine({ min: 2, max: DISPLAY_NAME_MAX, reason: 'accounts:refusals.nameLength' }),
   spokenLangs: z.array(langSchema).min(1, 'accounts:refusals.spokenNeeded').overwrite(distinct),
   learning: z
-    .array(z.object({ lang: langSchema, level: levelSchema }))
+    .array(courseSchema)
     .min(1, 'accounts:refusals.learningNeeded')
     .refine(
       (courses) => distinct(courses.map(({ lang }) => lang)).length === courses.length,
@@ -99,11 +101,6 @@ export const deleteAccountSchema = z.object({
     .toUpperCase()
     .refine((typed) => typed === DELETE_CONFIRMATION, 'accounts:refusals.confirmationNeeded'),
 });
-
-export interface Course {
-  lang: LangCode;
-  level: Level;
-}
 
 /** What any learner may see of another. */
 export interface Person {

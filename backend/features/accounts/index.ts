@@ -23,7 +23,7 @@ export {
 } from './hooks';
 export { deleteAccount } from './leaving';
 export { findLogin, loginOfRequest, openLogin } from './logins/service';
-export { asPerson, courseIn } from './profiles/rules';
+export { asPerson } from './profiles/rules';
 export { changeProfile, requireCourse, saveProfile } from './profiles/service';
 export {
   findProfile,

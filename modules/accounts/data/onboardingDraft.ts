@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { langSchema, levelSchema } from '@/schemas/common';
+import { courseSchema } from '@/schemas/accounts';
+import { langSchema } from '@/schemas/common';
 import { storedValue } from '@/state/accountStorage';
 
 import type { ProfileDraft } from '../logic/profileDraft';
@@ -8,7 +9,7 @@ import type { ProfileDraft } from '../logic/profileDraft';
 const storedSchema = z.object({
   displayName: z.string(),
   spokenLangs: z.array(langSchema),
-  learning: z.array(z.object({ lang: langSchema, level: levelSchema })),
+  learning: z.array(courseSchema),
   interests: z.array(z.string()),
   isAdult: z.boolean(),
 });

@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radius, space, TOUCH_TARGET } from '@/config/theme';
+import { courseIn } from '@/domain/courses';
 import { NATIVE_NAMES } from '@/domain/languages';
 import { useProfile } from '@/hooks/useProfile';
 import { themedStyles } from '@/hooks/useTheme';
@@ -17,7 +18,7 @@ export function LanguageSwitcher() {
   const { activeLang, learning } = useProfile();
   const [isOpen, setOpen] = useState(false);
   const language = NATIVE_NAMES[activeLang];
-  const level = learning.find((course) => course.lang === activeLang)?.level;
+  const level = courseIn(learning, activeLang)?.level;
 
   return (
     <>

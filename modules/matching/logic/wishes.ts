@@ -1,3 +1,4 @@
+import { courseIn } from '@/domain/courses';
 import type { LangCode } from '@/domain/languages';
 import { isAtMost, LEVELS, type Level } from '@/domain/levels';
 import { levelIn } from '@/domain/partnerLevel';
@@ -8,7 +9,7 @@ type Learner = Pick<Profile, 'activeLang' | 'learning' | 'spokenLangs' | 'intere
 
 /** From one level below the learner's own upwards. Someone who speaks the language takes anyone. */
 function usualRange({ learning }: Learner, lang: LangCode): { minLevel: Level; maxLevel: Level } {
-  const course = learning.find((learned) => learned.lang === lang);
+  const course = courseIn(learning, lang);
   const oneBelow = course && LEVELS[LEVELS.indexOf(course.level) - 1];
   return { minLevel: oneBelow ?? 'A1', maxLevel: 'C2' };
 }

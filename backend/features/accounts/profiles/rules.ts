@@ -1,9 +1,6 @@
+import { courseIn } from '@/domain/courses';
 import type { LangCode } from '@/domain/languages';
 import type { Course, Person, Profile } from '@/schemas/accounts';
-
-export function courseIn(learning: Course[], lang: LangCode): Course | undefined {
-  return learning.find((course) => course.lang === lang);
-}
 
 /** The active language stays while it is still being learned; otherwise the first one takes over. */
 export function activeLangAfter(profile: Profile, learning: Course[]): LangCode | undefined {

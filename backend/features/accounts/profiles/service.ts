@@ -6,11 +6,12 @@ import {
   type Platform,
 } from '@/backend/platform';
 import { learnerTopic } from '@/backend/realtime';
+import { courseIn } from '@/domain/courses';
 import type { LangCode } from '@/domain/languages';
 import type { Course, Preferences, Profile, ProfileForm } from '@/schemas/accounts';
 
 import { personChanged } from '../hooks';
-import { activeLangAfter, courseIn, differsToOthers } from './rules';
+import { activeLangAfter, differsToOthers } from './rules';
 import { lockUndeletedProfile, updateProfile, type ProfileChanges } from './store';
 
 /** The one way to change a profile, so that the learner's open sockets always hear of it. */

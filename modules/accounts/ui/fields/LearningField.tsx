@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { SegmentedSwitch } from '@/components/SegmentedSwitch';
 import { Text } from '@/components/Text';
 import { space, TOUCH_TARGET } from '@/config/theme';
+import { courseIn } from '@/domain/courses';
 import { LANG_CODES, type LangCode } from '@/domain/languages';
 import type { Level } from '@/domain/levels';
 import type { Course } from '@/schemas/accounts';
@@ -31,7 +32,7 @@ export function LearningField({ draft: { learning }, change }: FieldProps) {
   return (
     <ListGroup>
       {LANG_CODES.map((lang) => {
-        const course = learning.find((chosen) => chosen.lang === lang);
+        const course = courseIn(learning, lang);
         return (
           <View key={lang}>
             <LanguageRow
