@@ -77,6 +77,12 @@ export function createLifecycle(ports: CallPorts, store: CallStore, setUp: CallS
     if (status === 'connecting' || status === 'reconnecting') talk(session);
   }
 
+  function onTurnedDown(phase: Halt): void {
+    halt(phase);
+    // By the next try, the server may have removed a session that was never used.
+    if (!isAccepted()) session = undefined;
+  }
+
   function talk({ opener }: CallSession): void {
     const loseSound = () => halt({ status: 'blocked', obstacle: 'busy' });
 
@@ -119,7 +125,7 @@ export function createLifecycle(ports: CallPorts, store: CallStore, setUp: CallS
     return cancelAll(
       () => end('hungUp'),
       hangUp,
-      followServer(realtime, store, { onAccepted, onHalt: halt, onEnded: end }),
+      followServer(realtime, store, { onAccepted, onTurnedDown, onHalt: halt, onEnded: end }),
       realtime.onStatus(followLink),
       realtime.quickenHeartbeat()
     );

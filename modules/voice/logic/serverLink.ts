@@ -7,6 +7,8 @@ import type { CallStore, Halt } from './state';
 
 interface ServerListeners {
   onAccepted: () => void;
+  /** The server would not start or rejoin the call. */
+  onTurnedDown: (halt: Halt) => void;
   onHalt: (halt: Halt) => void;
   onEnded: (reason: CallEnding) => void;
 }
@@ -15,7 +17,7 @@ interface ServerListeners {
 export function followServer(
   realtime: Realtime,
   store: CallStore,
-  { onAccepted, onHalt, onEnded }: ServerListeners
+  { onAccepted, onTurnedDown, onHalt, onEnded }: ServerListeners
 ): Cancel {
   function setCredit(remainingSeconds: number, isLow: boolean): void {
     store.setState({ credit: { remainingSeconds, isLow } });
@@ -54,8 +56,12 @@ export function followServer(
     realtime.on('refused', (error) => {
       if (error.eventType !== 'voice.start' && error.eventType !== 'voice.rejoin') return;
       const isOutOfCredit = error.reason === 'billing:refusals.noCredit';
-      if (isOutOfCredit) onHalt({ status: 'blocked', obstacle: 'noCredit' });
-      else onHalt({ status: 'failed', error });
+      // A session with no turns is removed once it has been idle.
+      const isGone =
+        error.eventType === 'voice.rejoin' && error.reason === 'server:refusals.notFound';
+      if (isGone) onEnded('dropped');
+      else if (isOutOfCredit) onTurnedDown({ status: 'blocked', obstacle: 'noCredit' });
+      else onTurnedDown({ status: 'failed', error });
     })
   );
 }

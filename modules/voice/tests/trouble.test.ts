@@ -1,3 +1,6 @@
+import { DAY_MS, HOUR_MS } from '@/domain/durations';
+import { buy } from '@/tests/support/credits';
+
 import { inCall, pickUp, server, wrenWillSay } from './calling';
 
 async function expectHalt(phone, halt) {
@@ -6,6 +9,21 @@ async function expectHalt(phone, halt) {
   expect(phone.recogniser.isListening()).toBe(false);
   expect(await phone.secondsChargedIn(2000)).toBe(0);
   expect(phone.callAudio.isOpen()).toBe(false);
+}
+
+async function restoreLink(phone) {
+  phone.link.restore();
+  while (phone.realtime.status() !== 'ready') {
+    phone.realtime.check();
+    await phone.secondsChargedIn(0);
+  }
+}
+
+async function idleFor(phone, ms) {
+  phone.link.cut();
+  await new Promise((resolve) => phone.realtime.onStatus(resolve));
+  await server.advance(ms);
+  await restoreLink(phone);
 }
 
 test('20 s of silence pause the call', async () => {
@@ -142,11 +160,7 @@ test('a drop rejoins the same call, and a turn that never arrived is sent again'
   phone.call.endTurn();
   await expectHalt(phone, { status: 'reconnecting' });
 
-  phone.link.restore();
-  while (phone.realtime.status() !== 'ready') {
-    phone.realtime.check();
-    await phone.secondsChargedIn(0);
-  }
+  await restoreLink(phone);
   expect(await phone.savedTurns()).toEqual(['tengo un gato']);
 });
 
@@ -156,6 +170,29 @@ test('a drop of 20 s ends the call', async () => {
   await phone.reaches('reconnecting');
   await phone.pass(20_000);
   await expectHalt(phone, { status: 'ended', reason: 'dropped' });
+});
+
+test('a call that was left for an hour before its first turn is over', async () => {
+  const phone = await inCall();
+  phone.call.leave();
+  await phone.pass(500);
+  await idleFor(phone, HOUR_MS);
+
+  await phone.until(() => phone.phase().status !== 'paused');
+  expect(phone.phase()).toEqual({ status: 'ended', reason: 'dropped' });
+});
+
+test('a call that was refused for credit can start an hour later', async () => {
+  const phone = await pickUp();
+  await idleFor(phone, 7 * DAY_MS);
+  phone.call.connect();
+  await expectHalt(phone, { status: 'blocked', obstacle: 'noCredit' });
+
+  await idleFor(phone, HOUR_MS);
+  await buy(phone.learner);
+  phone.call.connect();
+  await phone.until(() => phone.phase().status !== 'connecting');
+  expect(phone.state().session).not.toBeNull();
 });
 
 test('a call on a second device ends this one', async () => {
