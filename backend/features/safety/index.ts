@@ -1,7 +1,7 @@
 import type { Feature } from '@/backend/platform';
 
 import { carryStandingOver, forgetDepartures, noteDeparture } from './departures/service';
-import { eraseSafetyRecords, exportSafetyRecords } from './privacy';
+import { eraseSafetyRecords, exportSafetyRecords } from './listeners';
 
 export const safetyFeature: Feature = {
   sweeps: [forgetDepartures],
