@@ -3,6 +3,7 @@ import { Refusal, type Platform } from '@/backend/platform';
 import type { Connection } from '@/backend/realtime';
 import type { LineToSay, VoiceServerEvent } from '@/schemas/voice';
 
+import { createCountdown } from '../meter/countdown';
 import { closeMeter, meterTopic } from '../meter/ending';
 import { advanceMeter, openMeter, rejoinMeter } from '../meter/service';
 import type { Meter } from '../meter/store';
@@ -17,6 +18,7 @@ export type Device = Awaited<ReturnType<typeof attachDevice>>;
 export async function attachDevice(platform: Platform, connection: Connection) {
   const learnerId = connection.learner.id;
   const outlet = createSpeechOutlet(connection);
+  const countdown = createCountdown(platform, connection);
   let call: Conversation | undefined;
 
   function fallSilent(): void {
@@ -40,7 +42,9 @@ export async function attachDevice(platform: Platform, connection: Connection) {
   }
 
   async function advance(state?: Meter['state']): Promise<void> {
-    if (call) await advanceMeter(platform, connection, state);
+    if (!call) return;
+    countdown.restart();
+    await advanceMeter(platform, connection, state);
   }
 
   async function pause(): Promise<void> {
@@ -65,6 +69,7 @@ export async function attachDevice(platform: Platform, connection: Connection) {
       const session = await requireOpenSession(platform, learnerId, sessionId);
       if (session.kind === 'chat') throw new Refusal('BAD_REQUEST', 'voice:refusals.notACall');
       await openMeter(platform, connection, session);
+      countdown.restart();
       enter(session);
     },
 
@@ -92,6 +97,7 @@ export async function attachDevice(platform: Platform, connection: Connection) {
     /** The meter needs no stopping: it counts only up to a sign of life. */
     detach(): void {
       unsubscribe();
+      countdown.stop();
       fallSilent();
     },
   };

@@ -1,3 +1,5 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+
 import { noCredit, secondsToTalk, spendSeconds } from '@/backend/features/billing';
 import { recordPractice } from '@/backend/features/progress';
 import { addVoiceSeconds, type Session } from '@/backend/features/tutor';
@@ -80,6 +82,11 @@ async function charge(tx: Platform, meter: Meter, seconds: number): Promise<numb
   return spent.remainingSeconds;
 }
 
+async function lockOwnMeter({ db }: Platform, connection: Connection, now: Date) {
+  const meter = await lockMeter(db, connection.learner.id);
+  return meter?.connectionId === connection.id && meter.expiresAt > now ? meter : undefined;
+}
+
 /**
  * Changes the socket's meter and charges the seconds that the change added. Gives nothing if the
  * socket has no meter, or if that used the credit up.
@@ -92,8 +99,8 @@ export function changeMeter(
   const now = platform.clock.now();
 
   return inTransaction(platform, async (tx) => {
-    const before = await lockMeter(tx.db, connection.learner.id);
-    if (before?.connectionId !== connection.id || before.expiresAt <= now) return undefined;
+    const before = await lockOwnMeter(tx, connection, now);
+    if (!before) return undefined;
 
     let meter = change(before, now);
     const dueSeconds = meteredSeconds(meter) - meteredSeconds(before);
@@ -113,4 +120,18 @@ export function changeMeter(
 /** Counts the time up to this sign of life, and then goes on in `state`, if one is given. */
 export function advanceMeter(platform: Platform, connection: Connection, state?: Meter['state']) {
   return changeMeter(platform, connection, (meter, now) => seenAt(meter, now, state));
+}
+
+/** Tells the device what its next sign of life will leave. False unless its meter is running. */
+export function tickUncharged(platform: Platform, connection: Connection): Promise<boolean> {
+  const now = platform.clock.now();
+  return inTransaction(platform, async (tx) => {
+    const meter = await lockOwnMeter(tx, connection, now);
+    if (meter?.state !== 'running') return false;
+
+    const dueSeconds = Math.max(0, differenceInSeconds(now, meter.meteredUntil));
+    const remainingSeconds = Math.max(0, (await secondsToTalk(tx, meter.learnerId)) - dueSeconds);
+    await saveMeter(tx.db, report(tx, meter, { type: 'voice.tick', remainingSeconds }));
+    return true;
+  });
 }

@@ -30,6 +30,19 @@ test('it ticks each second, warns once at 30, and ends and saves the call at 0',
   });
 });
 
+test('with a heartbeat every 5 s it still ticks each second, and charges only at a heartbeat', async () => {
+  const call = await startCall(server, { voiceSeconds: 33 });
+  await server.advance(4900);
+  expect(await call.secondsLeft()).toBe(33);
+  await server.advance(100);
+  await call.socket.roundTrip();
+
+  const ticks = eventsOf(call, 'voice.tick').map((tick) => tick.remainingSeconds);
+  expect(ticks).toEqual([32, 31, 30, 29, 28]);
+  expect(eventsOf(call, 'credits.low')).toMatchObject([{ remainingSeconds: 30 }]);
+  expect(await call.secondsLeft()).toBe(28);
+});
+
 test('it runs from the grant that expires soonest into the next', async () => {
   const learner = await server.addLearner();
   await leaveCredit(server, learner, { voiceSeconds: 2 });
