@@ -3,11 +3,11 @@ import type { TRPCClient } from '@trpc/client';
 
 import type { Api } from '@/backend/trpc/api';
 import { MINUTE_MS, SECOND_MS } from '@/domain/durations';
+import { MAX_CALLS_PER_BATCH } from '@/domain/limits';
 
 import { RequestError } from './failure';
 import { createTransport, type Transport, type TransportOptions } from './transport';
 
-const MAX_CALLS_PER_BATCH = 20;
 const READ_TIMEOUT_MS = 15 * SECOND_MS;
 // A write may wait for a slow language model, or carry a photo.
 const WRITE_TIMEOUT_MS = 3 * MINUTE_MS;
