@@ -27,6 +27,12 @@ export interface ReadingPiece {
 /** The pieces' texts, joined, are exactly the line. */
 export type Reading = ReadingPiece[];
 
+export interface LineReading {
+  pieces: Reading;
+  /** A Japanese line in Latin letters. The other languages' readings are in those already. */
+  romaji: string | null;
+}
+
 /** What has been worked out for a line so far. */
 export interface LineHelp {
   translation?: Translation;

@@ -22,6 +22,7 @@ export { withHelp } from './lineHelp/store';
 export {
   askForJson,
   ENGLISH_NAMES,
+  isRomanisationOf,
   lineUpKana,
   spellOut,
   toPlainText,

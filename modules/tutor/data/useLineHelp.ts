@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import type { Reading, Translation } from '@/schemas/lineHelp';
+import type { LineReading, Translation } from '@/schemas/lineHelp';
 import { api } from '@/state/server';
 
 export type Aid<Content> =
@@ -12,7 +12,7 @@ export type Aid<Content> =
 
 export interface Aids {
   translation: Aid<Translation>;
-  reading: Aid<Reading>;
+  reading: Aid<LineReading>;
 }
 
 function useAid<Content>(load: () => Promise<Content>, isWantedAtOnce: boolean): Aid<Content> {

@@ -1,7 +1,14 @@
-import { spellOut, type Session, type TutorTurn } from '@/backend/features/tutor';
+import {
+  isRomanisationOf,
+  lineUpKana,
+  spellOut,
+  type Session,
+  type TutorTurn,
+} from '@/backend/features/tutor';
 import { isSameAnswer } from '@/domain/answers';
 import type { LangCode } from '@/domain/languages';
 import type { Answer, Verdict } from '@/schemas/lessons';
+import type { Reading } from '@/schemas/lineHelp';
 import { SECONDS_PER_TURN } from '@/schemas/voice';
 
 import type { Module, Step } from '../modules/store';
@@ -42,11 +49,16 @@ export function restart({ state, stepCount }: Place): Place | null {
   return state === 'completed' ? placeAt(stepCount, 0, 0) : null;
 }
 
+function isTarget(text: string, { target, kana, help }: Step, lang: LangCode): boolean {
+  const isSpelledOut = (reading: Reading) =>
+    isSameAnswer(text, spellOut(reading)) || (lang === 'ja' && isRomanisationOf(text, reading));
+  const readings = [help?.reading, kana === null ? null : lineUpKana(target, kana)];
+  return isSameAnswer(text, target) || readings.some((reading) => reading && isSpelledOut(reading));
+}
+
 /** Wren's answer to the target itself, in its own script or as it is read. */
 export function readyAnswerTo(text: string, step: Step, lang: LangCode): TutorTurn | undefined {
-  const spellings = [step.target, step.kana, step.help?.reading && spellOut(step.help.reading)];
-  const isTarget = spellings.some((spelling) => spelling && isSameAnswer(text, spelling));
-  if (!isTarget) return undefined;
+  if (!isTarget(text, step, lang)) return undefined;
   return { reply: PRAISE[lang], corrections: [], checked: true, howToSay: null, doesTask: true };
 }
 

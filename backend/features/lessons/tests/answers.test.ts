@@ -26,6 +26,8 @@ beforeEach(() => {
 test.each([
   ['es', 'small talk', 0, 'hola soy ana', '¡Hola! Soy Ana.'],
   ['ja', 'ordering food', 1, 'みずをください', '水をください。'],
+  ['ja', 'ordering food', 1, 'Mizu o kudasai', '水をください。'],
+  ['ja', 'ordering food', 1, 'mizu wo kudasai', '水をください。'],
 ])('in %s the target passes without the model', async (lang, situation, step, text, target) => {
   const lesson = await buildPaidLesson(server, { lang, situation });
   await lesson.skipTo(step);
@@ -43,7 +45,7 @@ test('a beginner may type a target as its reading shows it', async () => {
   const lesson = await buildPaidLesson(server, { lang: 'hi' });
   await lesson.reveal(0);
   const lineId = lesson.module.steps[0].id;
-  const pieces = await lesson.learner.api.tutor.reading.mutate({ lineId });
+  const { pieces } = await lesson.learner.api.tutor.reading.mutate({ lineId });
 
   const typed = pieces.map(({ reading }) => reading).join(' ');
   expect(typed).toContain('namast');

@@ -7,11 +7,17 @@ import {
 } from '@/backend/platform';
 import { HOUR_MS } from '@/domain/durations';
 import type { Profile } from '@/schemas/accounts';
-import { hasReadings, type Reading, type Translation } from '@/schemas/lineHelp';
+import {
+  hasReadings,
+  type LineReading,
+  type Reading,
+  type ReadingLang,
+  type Translation,
+} from '@/schemas/lineHelp';
 
 import { withClaim } from '../claims/service';
 import { findingLine, type HelpedLine } from '../hooks';
-import { askForReading, askForTranslation, meaningLang } from '../model';
+import { askForReading, askForTranslation, meaningLang, romanise } from '../model';
 import { refusingModelErrors } from '../modelRefusal';
 import { findSessionLine } from './store';
 
@@ -37,19 +43,27 @@ export function translationOf(
 }
 
 /** Free. The model is asked once for each line, unless its reading does not line up. */
-export function readingOf(platform: Platform, learner: Profile, lineId: string): Promise<Reading> {
+export function readingOf(
+  platform: Platform,
+  learner: Profile,
+  lineId: string
+): Promise<LineReading> {
   return withClaim(platform, { name: `reading:${learner.id}:${lineId}` }, async () => {
     const { text, lang, help, addHelp } = await requireLine(platform, learner.id, lineId);
     if (!hasReadings(lang)) throw new Refusal('BAD_REQUEST', 'tutor:refusals.noReadings');
-    if (help.reading) return help.reading;
+    if (help.reading) return toLineReading(help.reading, lang);
 
     await spendAllowance(platform, LINE_HELP, learner.id);
     const asking = askForReading(platform.tutorModel, { text, lang });
     const reading = await refusingModelErrors(platform, asking);
     if (!reading) throw new Refusal('UNPROCESSABLE_CONTENT', 'tutor:refusals.readingUnsure');
     await addHelp({ reading });
-    return reading;
+    return toLineReading(reading, lang);
   });
+}
+
+function toLineReading(pieces: Reading, lang: ReadingLang): LineReading {
+  return { pieces, romaji: lang === 'ja' ? romanise(pieces) : null };
 }
 
 async function requireLine(

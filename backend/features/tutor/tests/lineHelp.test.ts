@@ -18,7 +18,8 @@ async function chatIn(lang, spokenLangs = ['en']) {
   return {
     ...chat,
     translate: (lineId = chat.sessionId) => learner.api.tutor.translation.mutate({ lineId }),
-    readOut: (lineId = chat.sessionId) => learner.api.tutor.reading.mutate({ lineId }),
+    readOut: async (lineId = chat.sessionId) =>
+      (await learner.api.tutor.reading.mutate({ lineId })).pieces,
   };
 }
 

@@ -25,9 +25,10 @@ export function LineText({ text, lang, reading, variant }: LineTextProps) {
     );
   }
 
+  const { pieces, romaji } = reading.content;
   return (
     <View accessible role="img" aria-label={t('help.reading.of', { text })} style={styles.line}>
-      {reading.content.map((piece, index) => (
+      {pieces.map((piece, index) => (
         <View key={index} style={styles.piece}>
           {piece.reading !== null && (
             <Text
@@ -44,6 +45,11 @@ export function LineText({ text, lang, reading, variant }: LineTextProps) {
           </Text>
         </View>
       ))}
+      {romaji !== null && (
+        <Text variant="small" tone="brand" lang="en" style={styles.romaji}>
+          {romaji}
+        </Text>
+      )}
     </View>
   );
 }
@@ -52,4 +58,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', rowGap: space.xs },
   piece: { alignItems: 'center', maxWidth: '100%' },
   reading: { paddingHorizontal: space.xs / 2 },
+  romaji: { width: '100%' },
 });

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 
+import { lineUpKana } from '../readings/furigana';
 import { lineUp } from '../readings/lineUp';
+import { romanise } from '../readings/romaji';
 
 /** `漢字=かんじ/…` in, and the line with each reading in brackets out. */
 function read(lang, line, given) {
@@ -55,4 +57,22 @@ test('whatever the model gives, a reading never changes the line or leaves a kan
     expect(pieces.filter(({ text, reading }) => !reading && /[二人水]/.test(text))).toEqual([]);
   });
   fc.assert(property, { seed: 4, numRuns: 500 });
+});
+
+test.each([
+  [
+    'こんにちは！今日は元気ですか？',
+    'こんにちはきょうはげんきですか',
+    'konnichiwa! kyou wa genki desu ka?',
+  ],
+  ['はい、犬を飼っています。', 'はいいぬをかっています', 'hai, inu o katte imasu.'],
+  ['駅へ行ったら、電話します。', 'えきへいったらでんわします', 'eki e ittara, denwa shimasu.'],
+  ['カフェでパーティーです。', 'かふぇでぱーてぃーです', 'kafe de paatii desu.'],
+  ['母は「はじめまして」', 'ははははじめまして', 'haha wa ‘hajimemashite’'],
+])('%s is put in Latin letters as it is said', (line, kana, romaji) => {
+  expect(romanise(lineUpKana(line, kana))).toBe(romaji);
+});
+
+test('Latin letters and digits in a Japanese line stay as they are', () => {
+  expect(romanise([{ text: 'Wren です。3 つ', reading: null }])).toBe('Wren desu. 3 tsu');
 });
