@@ -1,6 +1,6 @@
 import type { Cancel } from '@/domain/clock';
 
-export interface Listeners<Value> {
+interface Listeners<Value> {
   add: (listener: (value: Value) => void) => Cancel;
   emit: (value: Value) => void;
 }

@@ -83,7 +83,7 @@ export interface TutorLine extends Line {
 }
 
 /** What Wren made of a learner's words. */
-export interface Feedback {
+interface Feedback {
   corrections: SavedCorrection[];
   /** False when only Wren's reply could be read, so that no cards does not mean no mistakes. */
   checked: boolean;

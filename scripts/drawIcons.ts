@@ -1,4 +1,4 @@
-// Draws the app's icons from the mark. After changing the mark: npx tsx scripts/drawIcons.ts
+// Draws the app's icons from the mark. After changing the mark: npm run icons
 import sharp from 'sharp';
 
 import { gradients } from '@/config/theme';

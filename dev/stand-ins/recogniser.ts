@@ -3,7 +3,7 @@ import { joinWords } from '@/lib/speech/words';
 
 const SPEAKING_LEVEL = 0.8;
 
-export interface RecogniserStandIn extends Recogniser {
+interface RecogniserStandIn extends Recogniser {
   /** What `prepare` answers. */
   problem: RecognitionProblem | null;
   isListening(): boolean;

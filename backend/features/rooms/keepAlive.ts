@@ -7,7 +7,7 @@ const VOUCH_EVERY_MS = 5 * SECOND_MS;
 /** A connection that no server has vouched for in this long is on one that has died. */
 export const UNVOUCHED_MS = 3 * VOUCH_EVERY_MS;
 
-export interface KeepAlive {
+interface KeepAlive {
   add(connectionId: string): void;
   remove(connectionId: string): void;
 }

@@ -13,7 +13,7 @@ export const INSTANT: Pace = { firstTokenMs: 0, tokensPerSecond: Infinity };
 /** A finish reason; or the server goes silent, breaks the connection, or closes it with no reason. */
 export type Ending = 'stop' | 'length' | 'content_filter' | 'stall' | 'drop' | 'close';
 
-export interface Completion {
+interface Completion {
   tokens: readonly string[];
   ending: Ending;
   pace: Pace;

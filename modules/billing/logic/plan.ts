@@ -10,7 +10,7 @@ export interface RunningPlan {
   next: PlanId | null;
 }
 
-export type Offer = 'subscribe' | 'upgrade' | 'downgrade' | 'keep' | 'current' | 'next';
+type Offer = 'subscribe' | 'upgrade' | 'downgrade' | 'keep' | 'current' | 'next';
 
 /** The server knows what is paid for. Only the store knows what it will charge for next. */
 export function runningPlan(

@@ -1,7 +1,7 @@
 import type { LangCode } from '@/domain/languages';
 import type { InputMode, SavedCorrection, TranscriptLine } from '@/schemas/tutor';
 
-export interface ListedCorrection extends SavedCorrection {
+interface ListedCorrection extends SavedCorrection {
   reasonLang: LangCode;
   inputMode: InputMode;
 }
