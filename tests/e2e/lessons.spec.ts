@@ -34,8 +34,11 @@ test('a typed situation is played by text and voice, survives a reload, and ends
   await lesson.button('Next').dblclick();
 
   await lesson.expectText('Step 2 of 4');
+  await lesson.input.fill('¿De qué pa');
   await lesson.say('de dónde eres');
   await lesson.expectText('That works!');
+  await lesson.button('Try again').click();
+  await expect(lesson.input).toHaveValue('¿De qué pa');
   await lesson.goOnTo(3);
   await lesson.input.fill('Yo tengo un perro');
   await page.reload();
@@ -66,8 +69,8 @@ test('a typed situation is played by text and voice, survives a reload, and ends
 const BEGINNERS = [
   {
     lang: 'ja',
-    reading: 'ふたり二人',
-    lines: ['二人です', 'みずをください', 'スープをお願いします'],
+    reading: 'ふたり二人です。futari desu.',
+    lines: ['二人です', 'みずをください', 'suupu o onegai shimasu'],
   },
   { lang: 'hi', reading: 'dōदो', lines: ['दो लोगों के लिए मेज़ चाहिए', 'मुझे पानी चाहिए', 'सूप लाइए'] },
 ];

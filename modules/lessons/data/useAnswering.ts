@@ -5,21 +5,28 @@ import { useEffect, useRef, useState } from 'react';
 import { tidyText } from '@/domain/text';
 import { isOutOfCredit } from '@/modules/tutor';
 import type { Answer, LessonModule, LessonStep } from '@/schemas/lessons';
-import { readDraft, saveDraft } from '@/state/drafts';
 import { api, queryClient, trpc } from '@/state/server';
 
+import {
+  addToDraft,
+  draftedAnswer,
+  draftKeyOf,
+  draftSpokenAnswer,
+  dropJudgedAnswer,
+} from './answerDraft';
 import { cacheModule, placeIn } from './modules';
 
 export interface Composing {
   status: 'composing';
-  /** The answer stays in this draft until it is judged, so that no failure or Paywall loses it. */
   draftKey: string;
   error: unknown;
-  takeSpokenWords: (words: string) => void;
   send: (text: string) => void;
+  sendSpoken: (words: string) => void;
+  /** For spoken words that may be only a part of the answer. */
+  keepSpoken: (words: string) => void;
 }
 
-export type Answering =
+type Answering =
   | Composing
   | { status: 'checking'; answer: Answer }
   | { status: 'reviewing'; tryAgain: () => void };
@@ -42,20 +49,23 @@ export function useAnswering(module: LessonModule, step: LessonStep): Answering 
   const router = useRouter();
   const judging = useJudging(module.id);
   const spokenWords = useRef('');
-  const draftKey = `lesson:${step.id}`;
   const { id: judgedId, text: judgedText } = step.attempts.at(-1)?.learnerLine ?? {};
 
   const [dismissedNews, setDismissedNews] = useState(() => {
-    const wasTryingAgain = !['', judgedText].includes(tidyText(readDraft(draftKey)));
+    const wasTryingAgain = !['', judgedText].includes(draftedAnswer(step.id));
     return wasTryingAgain ? newsAt(step) : '';
   });
-  useEffect(() => {
-    if (tidyText(readDraft(draftKey)) === judgedText) saveDraft(draftKey, '');
-  }, [draftKey, judgedId, judgedText]);
+  useEffect(() => dropJudgedAnswer(step.id, judgedText), [step.id, judgedId, judgedText]);
 
-  function takeSpokenWords(words: string) {
+  function keepSpoken(words: string) {
+    addToDraft(step.id, words);
     spokenWords.current = tidyText(words);
-    saveDraft(draftKey, words);
+  }
+
+  function sendSpoken(words: string) {
+    draftSpokenAnswer(step.id, words, spokenWords.current);
+    spokenWords.current = tidyText(words);
+    send(words);
   }
 
   function send(text: string) {
@@ -76,5 +86,12 @@ export function useAnswering(module: LessonModule, step: LessonStep): Answering 
     return { status: 'reviewing', tryAgain };
   }
   const error = isOutOfCredit(judging.error) ? null : judging.error;
-  return { status: 'composing', draftKey, error, takeSpokenWords, send };
+  return {
+    status: 'composing',
+    draftKey: draftKeyOf(step.id),
+    error,
+    send,
+    sendSpoken,
+    keepSpoken,
+  };
 }

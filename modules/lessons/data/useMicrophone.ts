@@ -36,8 +36,8 @@ export function useMicrophone(module: ModuleSummary, composing: Composing) {
 
   function deliver({ words, setback }: Heard) {
     setState({ status: 'resting', setback });
-    if (words) composing.takeSpokenWords(words);
-    if (words && !setback) composing.send(words);
+    if (!setback) composing.sendSpoken(words);
+    else if (words) composing.keepSpoken(words);
     if (setback === 'noCredit') router.push('/paywall');
   }
 
