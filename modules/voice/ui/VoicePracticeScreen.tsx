@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Screen } from '@/components/Screen';
-import { courseIn } from '@/domain/courses';
 import { NATIVE_NAMES } from '@/domain/languages';
 import { useProfile } from '@/hooks/useProfile';
 import type { Course } from '@/schemas/accounts';
@@ -26,7 +25,7 @@ export default function VoicePracticeScreen() {
   const { learning, activeLang } = useProfile();
   const { lang: callLang = activeLang } = useLocalSearchParams<{ lang?: string }>();
   // A change of language on another device must not reach into a call.
-  const [course] = useState(courseIn(learning, callLang) ?? learning[0]);
+  const [course] = useState(learning.find(({ lang }) => lang === callLang) ?? learning[0]);
   const [callCount, setCallCount] = useState(0);
 
   if (!course) return null;
