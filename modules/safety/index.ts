@@ -1,5 +1,5 @@
 export { useReviewNotice } from './data/useReviewNotice';
-export { afterCommunityRules } from './ui/afterCommunityRules';
+export { afterCommunityRules, RulesAgreement, useHasAgreedToRules } from './ui/afterCommunityRules';
 export { BlockedPeopleScreen } from './ui/BlockedPeopleScreen';
 export { CommunityRulesScreen } from './ui/CommunityRulesScreen';
 export { PersonCard } from './ui/PersonCard';

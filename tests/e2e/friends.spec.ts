@@ -134,3 +134,33 @@ test('a friend turns one invitation down and accepts the next', async ({
   await say(bensPage, 'Me voilà');
   await expect(logOf(page)).toContainText('Me voilà');
 });
+
+test('newcomers read the community rules before an invitation holds their seats', async ({
+  page,
+  server,
+  learner,
+  openDevice,
+}) => {
+  const ben = await server.addLearner({ displayName: 'Ben' });
+  await befriend(learner, ben);
+  const { page: bensPage } = await openDevice(ben);
+  for (const [device, { id }] of [
+    [page, learner],
+    [bensPage, ben],
+  ]) {
+    await device.goto('/health');
+    await device.evaluate(
+      (key) => localStorage.removeItem(key),
+      `saywren.account/${id}/agreedToRules`
+    );
+  }
+  await bensPage.goto('/');
+  await page.goto(`/friends/${ben.id}`);
+
+  for (const name of ['Invite to a 1:1 room', /agree/i, /^Invite$/])
+    await button(page, name).click();
+  for (const name of [/agree/i, /^Join$/]) await button(bensPage, name).click();
+  await expect(page).toHaveURL(/rooms/);
+  await say(bensPage, 'Me voilà');
+  await expect(logOf(page)).toContainText('Me voilà');
+});

@@ -20,6 +20,16 @@ export function CommunityRulesScreen({ backTo = '/settings', footer }: Community
 
   return (
     <Screen title={t('rules.title')} backTo={backTo} footer={footer}>
+      <CommunityRules />
+    </Screen>
+  );
+}
+
+export function CommunityRules() {
+  const { t } = useTranslation('safety');
+
+  return (
+    <>
       <Text>{t('rules.intro')}</Text>
       <ListGroup>
         {RULES.map(({ name, icon, tone }) => (
@@ -35,6 +45,6 @@ export function CommunityRulesScreen({ backTo = '/settings', footer }: Community
       <Text variant="small" tone="quiet">
         {t('rules.consequence')}
       </Text>
-    </Screen>
+    </>
   );
 }

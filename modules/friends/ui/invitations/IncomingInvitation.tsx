@@ -4,10 +4,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/components/Toast';
 import { NATIVE_NAMES } from '@/domain/languages';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useProfile } from '@/hooks/useProfile';
+import { RulesAgreement, useHasAgreedToRules } from '@/modules/safety';
 import type { Invitation } from '@/schemas/friends';
 
 import { useAcceptInvitation, useDismissInvitation, useInvitations } from '../../data/invitations';
@@ -39,9 +41,18 @@ function Question({ invitation: { id, from, lang, mode } }: { invitation: Invita
   });
   useEffect(() => announce(), []);
 
+  const isOpen = !isBusy && dismiss.isIdle;
+  const decline = () => dismiss.mutate({ id });
+  if (!useHasAgreedToRules()) {
+    return (
+      <Sheet isOpen={isOpen} title={title} onClose={decline}>
+        <RulesAgreement />
+      </Sheet>
+    );
+  }
   return (
     <ConfirmDialog
-      isOpen={!isBusy && dismiss.isIdle}
+      isOpen={isOpen}
       title={title}
       message={message}
       confirmLabel={t('invitation.join')}
@@ -49,7 +60,7 @@ function Question({ invitation: { id, from, lang, mode } }: { invitation: Invita
       busy={accept.isPending}
       error={accept.error ? errorText(accept.error) : undefined}
       onConfirm={() => accept.mutate({ id })}
-      onCancel={() => dismiss.mutate({ id })}
+      onCancel={decline}
     />
   );
 }

@@ -14,6 +14,7 @@ import { languagesOf } from '@/domain/partnerLevel';
 import { useOfflineReason } from '@/hooks/useOfflineReason';
 import { useProfile } from '@/hooks/useProfile';
 import { ModeSwitch } from '@/modules/matching';
+import { RulesAgreement, useHasAgreedToRules } from '@/modules/safety';
 import type { Person } from '@/schemas/accounts';
 import type { InvitationForm } from '@/schemas/friends';
 
@@ -92,6 +93,7 @@ function Fields({ form, busy, onChange, onSend }: FieldsProps) {
   const { t } = useTranslation('friends');
   const profile = useProfile();
   const offlineReason = useOfflineReason();
+  if (!useHasAgreedToRules()) return <RulesAgreement />;
 
   return (
     <>
