@@ -68,6 +68,7 @@ function AddToReview({ fix }: { fix: PartnerFix }) {
         <Button
           key={lang}
           compact
+          variant={langs.length === 1 ? 'solid' : 'tinted'}
           label={labelFor(lang)}
           busy={adding.isPending && adding.variables.lang === lang}
           onPress={() => adding.mutate({ id: fix.id, lang })}
