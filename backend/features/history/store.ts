@@ -60,9 +60,10 @@ export async function listSessions(
 export async function listLanguages(db: Database, learnerId: string): Promise<LangCode[]> {
   const { rows } = await db.execute<{ code: LangCode }>(sql`
     select code from unnest(enum_range(null::lang_code)) as code, lateral (
-      select from ${aiSessions} where ${isInHistoryOf(learnerId)} and lang = code
-      order by started_at limit 1
-    ) as oldest
+      select lang from ${aiSessions} where ${isInHistoryOf(learnerId)} and lang >= code
+      order by lang limit 1
+    ) as nearest
+    where lang = code
   `);
   return rows.map(({ code }) => code);
 }

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -61,6 +61,11 @@ function roomRef() {
   return uuid().references(() => rooms.id, { onDelete: 'cascade' });
 }
 
+/** The column's value, or null once the member has left. */
+export function whileSeated(column: SQLWrapper): SQL {
+  return sql`(case when left_at is null then ${column} end)`;
+}
+
 /** One stay in a room. Someone who leaves and comes back has two. */
 export const roomMembers = pgTable(
   'room_members',
@@ -86,18 +91,17 @@ export const roomMembers = pgTable(
     leftAt: instant(),
     leftReason: leavingReason(),
   },
-  (table) => {
-    const isSeated = sql`${table.leftAt} is null`;
-    return [
-      uniqueIndex('one_member_a_seat').on(table.roomId, table.seat).where(isSeated),
-      uniqueIndex('one_seat_a_member').on(table.userId, table.roomId).where(isSeated),
-      check('seat_exists', sql`${table.seat} between 0 and ${sql.raw(`${GROUP_SEATS - 1}`)}`),
-      index().on(table.connectionId).where(isSeated),
-      index().on(table.heldUntil, table.seenAt).where(isSeated),
-      index().on(table.roomId, table.userId),
-      index().on(table.userId),
-    ];
-  }
+  // None is partial on being seated. After a quiet hour the planner takes such an index to be
+  // empty, and reads all of it to find one seat, just when a crowd has gathered.
+  (table) => [
+    uniqueIndex('one_member_a_seat').on(table.roomId, whileSeated(table.seat)),
+    uniqueIndex('one_seat_a_member').on(whileSeated(table.userId), table.roomId),
+    check('seat_exists', sql`${table.seat} between 0 and ${sql.raw(`${GROUP_SEATS - 1}`)}`),
+    index('seats_by_connection').on(table.connectionId),
+    index('seats_by_deadline').on(whileSeated(table.heldUntil), whileSeated(table.seenAt)),
+    index().on(table.roomId, table.leftAt),
+    index().on(table.userId, table.roomId),
+  ]
 );
 
 export const roomMessages = pgTable(

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt, max, sql, sum } from 'drizzle-orm';
+import { and, desc, eq, gte, lt, sql, sum, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { preparedOnce } from '@/backend/db/prepared';
@@ -38,15 +38,10 @@ export async function saveStreaks(db: Database, days: PracticeDay[]): Promise<vo
 
 const todayAndLastCounted = preparedOnce((db) => {
   const isOwn = eq(userId, sql.placeholder('learnerId'));
-  const lastCounted = db
-    .select({ date: max(date) })
-    .from(practiceDays)
-    .where(and(isOwn, isCounted));
+  const ownDays = (which: SQL) => db.select().from(practiceDays).where(and(isOwn, which));
 
-  return db
-    .select()
-    .from(practiceDays)
-    .where(and(isOwn, sql`${date} = any(array[${sql.placeholder('today')}::date, ${lastCounted}])`))
+  return ownDays(eq(date, sql.placeholder('today')))
+    .unionAll(ownDays(isCounted).orderBy(desc(date)).limit(1))
     .orderBy(date)
     .prepare('today_and_last_counted');
 });

@@ -30,12 +30,20 @@ export function sumWordsByWeek(db: Database, learnerId: string, weeks?: string[]
 }
 
 export function countMistakes(db: Database, learnerId: string, weeks: string[]) {
-  const { category, dismissed } = corrections;
+  // The order makes it a lookup for each line, where a plain join may read everyone's corrections.
+  const ofLine = db
+    .select({ category: corrections.category })
+    .from(corrections)
+    .where(and(eq(corrections.messageId, messageId), not(corrections.dismissed)))
+    .orderBy(corrections.position)
+    .as('of_line');
+  const { category } = ofLine;
+
   return db
     .select({ week, category, mistakes: count() })
     .from(checkedLines)
-    .innerJoin(corrections, eq(corrections.messageId, messageId))
-    .where(and(eq(userId, learnerId), inArray(week, weeks), not(dismissed)))
+    .crossJoinLateral(ofLine)
+    .where(and(eq(userId, learnerId), inArray(week, weeks)))
     .groupBy(week, category);
 }
 

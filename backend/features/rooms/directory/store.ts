@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, not, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, not, notExists, or, sql } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { newestFirst } from '@/backend/db/paging';
@@ -69,11 +69,12 @@ export async function listRooms(
   return { items: listed, nextCursor };
 }
 
+/** Only a group room has a host. Asking for `isListed` would invite a scan of the whole list. */
 export function listedRoomsHostedBy(db: Database, hostId: string): Promise<{ roomId: string }[]> {
   return db
     .select({ roomId: rooms.id })
     .from(rooms)
-    .where(and(isListed, eq(rooms.hostId, hostId)));
+    .where(and(eq(rooms.hostId, hostId), ne(rooms.state, 'closed')));
 }
 
 export function countLiveRooms(db: Database): Promise<number> {

@@ -5,10 +5,11 @@ import { everyColumnAnew } from '@/backend/db/columns';
 import type { Database } from '@/backend/db/database';
 
 import { blocksAmong } from '../../safety';
-import { roomMembers, rooms, type RoomRow, type Stay } from '../tables';
+import { roomMembers, rooms, whileSeated, type RoomRow, type Stay } from '../tables';
 import type { Seating } from './seating';
 
 export const isSeated = isNull(roomMembers.leftAt);
+const seatHeldUntil = whileSeated(roomMembers.heldUntil);
 
 const EVERY_COLUMN_ANEW = everyColumnAnew(roomMembers);
 
@@ -61,7 +62,7 @@ export function seatsOf(db: Database, userIds: string[]): Promise<Stay[]> {
   return db
     .select()
     .from(roomMembers)
-    .where(and(inArray(roomMembers.userId, userIds), isSeated))
+    .where(inArray(whileSeated(roomMembers.userId), userIds))
     .orderBy(roomMembers.roomId);
 }
 
@@ -81,16 +82,13 @@ export function vouchForSeats(db: Database, connectionIds: string[], now: Date):
 }
 
 export function holdSeatsUnseenSince(db: Database, since: Date, heldUntil: Date): Promise<void> {
-  const unseen = and(isNull(roomMembers.heldUntil), lte(roomMembers.seenAt, since));
+  const unseen = and(isNull(seatHeldUntil), lte(whileSeated(roomMembers.seenAt), since));
   return updateUnlockedSeats(db, unseen, { heldUntil });
 }
 
 export function roomsWithPassedDeadlines(db: Database, now: Date): Promise<{ id: string }[]> {
   return union(
-    db
-      .select({ id: roomMembers.roomId })
-      .from(roomMembers)
-      .where(and(isSeated, lte(roomMembers.heldUntil, now))),
+    db.select({ id: roomMembers.roomId }).from(roomMembers).where(lte(seatHeldUntil, now)),
     db.select({ id: rooms.id }).from(rooms).where(lte(rooms.hostHeldUntil, now)),
     db
       .select({ id: rooms.id })
