@@ -11,7 +11,7 @@ import { measuring, type Platform } from './platform';
 // The other figures matter most just when the database does not answer.
 const DATABASE_PATIENCE_MS = SECOND_MS;
 
-export interface MetricsServer {
+interface MetricsServer {
   port: number;
   close(): void;
 }

@@ -18,7 +18,7 @@ const UPLOAD_TIMEOUT_MS = 120 * SECOND_MS;
 // When another server stops, its whole crowd knocks at once.
 const MAX_WAITING_CONNECTIONS = 4096;
 
-export interface ServerOptions extends PlatformOptions {
+interface ServerOptions extends PlatformOptions {
   /** The folder of the exported web app, if this server is to serve it. */
   webRoot?: string;
 }

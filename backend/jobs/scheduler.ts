@@ -13,7 +13,7 @@ export interface Sweep {
   run(platform: Platform): Promise<void>;
 }
 
-export interface Scheduler {
+interface Scheduler {
   /** Runs every sweep and every waiting job now. */
   runDue(): Promise<void>;
   stop(): void;

@@ -1,6 +1,6 @@
 import type { Logger } from './logger';
 
-export interface BackgroundWork {
+interface BackgroundWork {
   add: (work: Promise<unknown>) => void;
   /** Resolves when nothing is running, including what the running work goes on to start. */
   settled: () => Promise<void>;

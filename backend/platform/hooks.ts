@@ -7,7 +7,7 @@ export interface Listener {
   handle: Handler<never, unknown>;
 }
 
-export interface Hook<Event, Answer> {
+interface Hook<Event, Answer> {
   /** List the result under `listeners` in the listening feature. */
   listen(handle: Handler<Event, Answer>): Listener;
   /** Calls each listener in turn, inside the caller's transaction, and collects their answers. */

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../ports/bus';
 import type { Platform } from './platform';
 
-export interface Topic<Message> {
+interface Topic<Message> {
   /** Inside a transaction, the message waits for the commit. */
   publish(platform: Platform, id: string, message: Message): void;
   subscribe(

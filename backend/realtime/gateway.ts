@@ -17,7 +17,7 @@ const MAX_SILENT_CHECKS = 2;
 const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 
-export interface Gateway {
+interface Gateway {
   /** Tells every app to reconnect, and resolves once their sockets have closed. */
   close(): Promise<void>;
 }

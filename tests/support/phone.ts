@@ -14,8 +14,6 @@ import type { TestLearner } from './server';
 
 const PATIENCE_MS = 20_000;
 
-export type Phone = Awaited<ReturnType<typeof openPhone>>;
-
 interface PhoneOptions {
   serverUrl: string;
   learner: TestLearner;
