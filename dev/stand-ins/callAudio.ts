@@ -60,7 +60,7 @@ export function createCallAudioStandIn(): CallAudioStandIn {
       if (standIn.isWithheld) throw new Error('The sound is withheld');
       opened = options;
       return {
-        microphone: options.onCaptured ? standIn.microphone : 'unused',
+        microphone: Promise.resolve(options.onCaptured ? standIn.microphone : 'unused'),
         play(samples, onPlayed) {
           unplayed.push(samples);
           waiting.push({ endsAtSample: playedSamples + unplayed.size(), onPlayed });

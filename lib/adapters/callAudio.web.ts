@@ -1,6 +1,11 @@
 import { systemClock } from '@/domain/clock';
 import { openScopedSession, type Defer, type StartedSession } from '@/lib/audio/scope';
-import type { AudioSessionOptions, CallAudio } from '@/lib/ports/callAudio';
+import type {
+  AudioSession,
+  AudioSessionOptions,
+  CallAudio,
+  MicrophoneAccess,
+} from '@/lib/ports/callAudio';
 
 import { atRate, capture, openMicrophone } from './webAudio/microphone';
 import { loadWorklet } from './webAudio/worklet';
@@ -22,6 +27,23 @@ async function run(context: AudioContext, { onInterruption }: AudioSessionOption
   reportChange();
 }
 
+/** Lets go at once of a microphone that is granted after the session has closed. */
+async function holdMicrophone(
+  defer: Defer,
+  onTrack: (track: MediaStreamTrack) => void
+): Promise<MicrophoneAccess> {
+  const opening = openMicrophone();
+  const closing = new AbortController();
+  defer(() => {
+    closing.abort();
+    void opening.then(({ track }) => track?.stop());
+  });
+
+  const { access, track } = await opening;
+  if (track && !closing.signal.aborted) onTrack(track);
+  return access;
+}
+
 async function startSession(defer: Defer, options: AudioSessionOptions): Promise<StartedSession> {
   // The shortest buffer, at the device's own rate: Firefox connects a microphone to no other.
   const context = new AudioContext({ latencyHint: 0 });
@@ -34,16 +56,20 @@ async function startSession(defer: Defer, options: AudioSessionOptions): Promise
     onDeviceSound
   );
 
-  const microphone = options.onCaptured && (await openMicrophone());
-  const track = microphone?.track;
-  if (track) {
-    defer(() => track.stop());
+  function onTrack(track: MediaStreamTrack): void {
     track.onended = () => options.onInterruption('began');
     capture(track, onDeviceSound, listenTo);
+    // A page that has the microphone may play without a tap. This fails only once it is closed.
+    context.resume().catch(() => {});
   }
 
+  // Not waited for: a browser's question can be left unanswered for good.
+  const microphone: AudioSession['microphone'] = options.onCaptured
+    ? holdMicrophone(defer, onTrack)
+    : Promise.resolve('unused');
+
   await run(context, options);
-  return { microphone: microphone?.access ?? 'unused', play, stopPlayback };
+  return { microphone, play, stopPlayback };
 }
 
 export const callAudio: CallAudio = {

@@ -82,7 +82,9 @@ export function createRoomAudio({ callAudio, realtime, notice }: RoomAudioOption
   }
 
   function onOpened(opened: AudioSession): AudioSession {
-    if (opened.microphone !== 'unused') store.setState({ microphone: opened.microphone });
+    void opened.microphone.then((microphone) => {
+      if (microphone !== 'unused' && !isClosed) store.setState({ microphone });
+    });
     if (store.getState().status === 'opening') setStatus('live');
     startPlayout(opened, nextBlock);
     return opened;

@@ -1,6 +1,8 @@
 /** `busy`: another app or a phone call holds it. `missing`: the device has none. */
 export type MicrophoneAccess = 'granted' | 'denied' | 'busy' | 'missing';
 
+export type MicrophoneUse = MicrophoneAccess | 'unused';
+
 /** Mono sound, from -1 to 1. */
 export type Samples = Float32Array<ArrayBuffer>;
 
@@ -22,8 +24,8 @@ export interface AudioSessionOptions {
 }
 
 export interface AudioSession {
-  /** Playback works whatever this says. */
-  readonly microphone: MicrophoneAccess | 'unused';
+  /** Playback works whatever this says, and while a browser's question about it goes unanswered. */
+  readonly microphone: Promise<MicrophoneUse>;
   /** Queues sound right behind what is queued already. `ranDry`: nothing was left to follow it. */
   play: (samples: Samples, onPlayed: (ranDry: boolean) => void) => void;
   /** Falls silent at once. What was queued never reports `onPlayed`. */

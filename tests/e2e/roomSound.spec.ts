@@ -151,3 +151,29 @@ test('a browser that can capture only through a worklet is heard, after a stall 
   await button(ben, 'Leave').click();
   await expect.poll(async () => (await microphone())[0][0]).toBe('ended');
 });
+
+test('others are heard while the microphone question is open, and a late answer is let go', async ({
+  joinSaying,
+}) => {
+  const his = await benSays();
+  const ben = await joinSaying('Ben', his);
+  const cleo = await joinSaying('Cleo', his, () => {
+    const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wishes) => {
+      await new Promise((resolve) => (window.allow = resolve));
+      return (window.microphone = await getUserMedia(wishes));
+    };
+  });
+
+  await button(ben, 'Unmute').click();
+  await expect(async () => {
+    if (await button(cleo, 'Resume sound').isVisible()) await button(cleo, 'Resume sound').click();
+    await expect(button(cleo, 'Ben, Speaking')).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
+
+  await button(cleo, 'Leave').click();
+  await cleo.evaluate(() => window.allow());
+  await expect
+    .poll(() => cleo.evaluate(() => window.microphone?.getTracks()[0].readyState))
+    .toBe('ended');
+});

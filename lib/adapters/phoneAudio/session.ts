@@ -1,7 +1,7 @@
 import { AudioManager } from 'react-native-audio-api';
 
 import type { Defer, StartedSession } from '@/lib/audio/scope';
-import type { AudioSession, AudioSessionOptions } from '@/lib/ports/callAudio';
+import type { AudioSessionOptions, MicrophoneUse } from '@/lib/ports/callAudio';
 
 import {
   couldRecognizerHaveInterrupted,
@@ -15,7 +15,7 @@ import { holdSystemSession } from './systemSession';
 async function openMicrophone(
   defer: Defer,
   { sampleRateHz, onCaptured, onInterruption }: AudioSessionOptions
-): Promise<AudioSession['microphone']> {
+): Promise<MicrophoneUse> {
   if (!onCaptured) return 'unused';
   if (!(await isMicrophoneAllowed())) return 'denied';
   return startCapture(defer, { sampleRateHz, onCaptured, onLost: () => onInterruption('began') });
@@ -55,5 +55,6 @@ export async function startSession(
 
   const playback = await startPlayback(defer, options.sampleRateHz);
   followInterruptions(defer, playback, options);
-  return { microphone, play: playback.play, stopPlayback: playback.stopPlayback };
+  const { play, stopPlayback } = playback;
+  return { microphone: Promise.resolve(microphone), play, stopPlayback };
 }

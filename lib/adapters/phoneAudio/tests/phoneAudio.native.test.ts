@@ -94,7 +94,7 @@ describe.each([
       const session = await device.open(options);
       const said = new Float32Array(320).fill(0.5);
       device.speak(said);
-      expect(session.microphone).toBe(access);
+      expect(await session.microphone).toBe(access);
       expect(options.onCaptured.mock.calls).toEqual(access === 'granted' ? [[said]] : []);
 
       session.play(Float32Array.of(1, 0.25).subarray(1), onPlayed);
@@ -126,7 +126,7 @@ test('Wren is heard with the silent switch on, and the microphone is left to the
     iosCategory: 'playAndRecord',
     iosOptions: expect.arrayContaining(['defaultToSpeaker']),
   });
-  expect([session.microphone, phone.permission]).toEqual(['unused', 'Undetermined']);
+  expect([await session.microphone, phone.permission]).toEqual(['unused', 'Undetermined']);
 
   await callAudio.requestMicrophone();
   expect(stillHeld()).toEqual(['context', 'isSessionActive', 'hasFocus', 'listeners']);
@@ -217,6 +217,6 @@ test('a room entered while the last is still closing gets the microphone', async
   void first.close();
   const second = await callAudio.open(forRoom());
 
-  expect([second.microphone, phone.isSessionActive]).toEqual(['granted', true]);
+  expect([await second.microphone, phone.isSessionActive]).toEqual(['granted', true]);
   await second.close();
 });
