@@ -46,8 +46,11 @@ export function followServer(
       });
     }),
     realtime.on('voice.unanswered', ({ clientId, refusal }) => {
-      const isAwaited = store.getState().exchanges.some(({ speechId }) => speechId === clientId);
-      if (isAwaited) onHalt({ status: 'failed', error: refusal });
+      const { exchanges, phase } = store.getState();
+      const isAwaited = exchanges.some(({ speechId }) => speechId === clientId);
+      if (isAwaited) return onHalt({ status: 'failed', error: refusal });
+      // The server has paused the meter, but the learner has gone on and will send it all again.
+      if (phase.status === 'listening') realtime.send({ type: 'voice.resume' });
     }),
 
     realtime.on('voice.ended', ({ sessionId, reason }) => {

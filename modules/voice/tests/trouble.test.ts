@@ -80,6 +80,20 @@ test('a model error is told, and Retry sends the same turn', async () => {
   expect(await phone.savedTurns()).toEqual(['tengo un gato']);
 });
 
+test('a model error on the first half of a turn does not stop a learner who has gone on', async () => {
+  const phone = await inCall();
+  const model = server.tutor.hold({ status: 500 });
+  await phone.sayTurn('tengo un gato');
+  phone.recogniser.hear('y un');
+  await phone.pass(100);
+  model.release();
+  await new Promise((resolve) => phone.realtime.on('voice.unanswered', resolve));
+
+  await phone.sayTurn('perro');
+  expect(phone.phase().status).not.toBe('failed');
+  expect(await phone.savedTurns()).toEqual(['tengo un gato y un perro']);
+});
+
 test('a model that stalls after its first sentence is waited for uncharged', async () => {
   const phone = await inCall();
   server.tutor.script({ output: '{"reply":"Ya. ¿Y', ending: 'stall' });
