@@ -101,6 +101,10 @@ export function createConversation(ports: CallPorts, options: ConversationOption
       if (store.getState().phase === phase) goOn();
     },
 
+    sendLastWords(): void {
+      if (lastAt('open')) goOn();
+    },
+
     followMode(): void {
       const { status } = store.getState().phase;
       if (status === 'listening' || status === 'awaitingHold') goOn();

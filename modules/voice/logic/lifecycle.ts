@@ -114,6 +114,7 @@ export function createLifecycle(ports: CallPorts, store: CallStore, setUp: CallS
 
   function hangUp(): void {
     if (phases.current().status === 'ended') return;
+    conversation?.sendLastWords();
     const wasSent = session !== undefined && realtime.send({ type: 'voice.stop' });
     if (!wasSent || !isAccepted()) return end('hungUp');
     const cancelWait = clock.after(HANG_UP_WAIT_MS, () => end('hungUp'));

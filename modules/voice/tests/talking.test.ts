@@ -141,3 +141,14 @@ test('hints pause the call, and what is said after them is a new turn', async ()
   await phone.sayTurn('se llama Tom');
   expect(await phone.savedTurns()).toEqual(['tengo un gato', 'se llama Tom']);
 });
+
+test('words that are said just before hanging up reach the transcript', async () => {
+  const phone = await inCall();
+  phone.recogniser.hear('hasta mañana');
+  phone.call.hangUp();
+  expect(phone.recogniser.isListening()).toBe(false);
+  await phone.reaches('ended');
+
+  expect(phone.state().hasSavedTurn).toBe(true);
+  expect(await phone.savedTurns()).toEqual(['hasta mañana']);
+});
