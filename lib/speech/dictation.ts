@@ -1,12 +1,16 @@
+import { SECOND_MS } from '@/domain/durations';
 import type { LangCode } from '@/domain/languages';
 import type { Ports } from '@/lib/ports';
 import type { RecognitionProblem, RecognitionRun } from '@/lib/ports/recogniser';
+import { withinTime } from '@/lib/withinTime';
 
 import { joinWords } from './words';
 
 // Runs that keep ending this soon are a failure that the recogniser does not own up to.
 const SHORT_RUN_MS = 300;
 const MAX_SHORT_RUNS = 3;
+
+const LAST_WORDS_WAIT_MS = 2 * SECOND_MS;
 
 export type ListeningProblem = RecognitionProblem | 'missing';
 
@@ -74,12 +78,12 @@ export function startDictation(
   }
 
   return {
-    finish: () =>
-      new Promise((resolve) => {
-        onFinished = resolve;
-        if (run) run.stop();
-        else resolve();
-      }),
+    async finish() {
+      if (!run) return;
+      const finished = new Promise<void>((resolve) => (onFinished = resolve));
+      run.stop();
+      await withinTime(clock, LAST_WORDS_WAIT_MS, finished);
+    },
     cancel() {
       run?.abort();
       run = null;

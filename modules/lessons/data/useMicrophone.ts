@@ -1,7 +1,7 @@
-import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useRouter } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 
+import { useOutOfSight, type Hider } from '@/hooks/useOutOfSight';
 import { usePorts } from '@/lib/ports';
 import { stopReciting } from '@/lib/speech/recite';
 import type { ModuleSummary } from '@/schemas/lessons';
@@ -23,12 +23,14 @@ export function useMicrophone(module: ModuleSummary, composing: Composing) {
   const router = useRouter();
   const listening = useRef<Listening>(null);
   const [state, setState] = useState<MicState>({ status: 'resting', setback: null });
-  const isLive = state.status === 'live';
 
-  const interrupt = useCallback(() => listening.current?.interrupt(), []);
-  useFocusEffect(useCallback(() => interrupt, [interrupt]));
-  // Only once it is live: Android counts its own permission prompt as the background.
-  useEffect(() => (isLive ? onBackground(interrupt) : undefined), [isLive, interrupt]);
+  useOutOfSight(
+    useCallback((by: Hider) => {
+      // Android counts its own permission prompt as the background.
+      const isPrompt = by === 'background' && listening.current?.isAskingPermission();
+      if (!isPrompt) listening.current?.interrupt();
+    }, [])
+  );
 
   function show(change: { words: string } | { level: number }) {
     setState((current) => (current.status === 'live' ? { ...current, ...change } : current));
@@ -58,12 +60,5 @@ export function useMicrophone(module: ModuleSummary, composing: Composing) {
       .then(deliver, (error: unknown) => setState({ status: 'failed', error }));
   }
 
-  return { state, toggle, interrupt };
-}
-
-function onBackground(listener: () => void) {
-  const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background') listener();
-  });
-  return () => subscription.remove();
+  return { state, toggle, interrupt: () => listening.current?.interrupt() };
 }

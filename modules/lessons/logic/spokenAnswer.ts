@@ -6,7 +6,6 @@ import {
   startDictation,
   type ListeningProblem,
 } from '@/lib/speech/dictation';
-import { withinTime } from '@/lib/withinTime';
 import { SECONDS_PER_TURN } from '@/schemas/voice';
 
 import { runMeter, type MeterLoss } from './meter';
@@ -14,7 +13,6 @@ import { runMeter, type MeterLoss } from './meter';
 const FIRST_WORD_WAIT_MS = 20 * SECOND_MS;
 // Longer than a learner's pause for thought. Whoever has finished sooner can tap.
 const NEXT_WORD_WAIT_MS = 4 * SECOND_MS;
-const LAST_RESULT_WAIT_MS = 2 * SECOND_MS;
 
 type ListeningPorts = Pick<Ports, 'callAudio' | 'recogniser' | 'realtime' | 'clock'>;
 
@@ -37,12 +35,14 @@ interface ListeningOptions {
 export interface Listening {
   /** Resolves once the microphone is off and its seconds are charged. */
   heard: Promise<Heard>;
+  isAskingPermission: () => boolean;
   finish: () => void;
   interrupt: () => void;
 }
 
 /** Opens the microphone for one answer, for only as long as the server's meter runs. */
 export function listenForAnswer(ports: ListeningPorts, options: ListeningOptions): Listening {
+  let isAskingPermission = true;
   let isOver = false;
   let resolve: (setback: Setback | null) => void = () => {};
   const ended = new Promise<Setback | null>((settle) => (resolve = settle));
@@ -54,6 +54,7 @@ export function listenForAnswer(ports: ListeningPorts, options: ListeningOptions
 
   async function listen(): Promise<Heard> {
     const problem = await findListeningProblem(ports);
+    isAskingPermission = false;
     if (problem) return { words: '', setback: problem };
     const sessionId = await options.openSession();
     if (isOver) return { words: '', setback: await ended };
@@ -70,7 +71,12 @@ export function listenForAnswer(ports: ListeningPorts, options: ListeningOptions
     return { words, setback: setback ?? (words ? null : 'nothingHeard') };
   }
 
-  return { heard: listen(), finish: () => end(null), interrupt: () => end('interrupted') };
+  return {
+    heard: listen(),
+    isAskingPermission: () => isAskingPermission,
+    finish: () => end(null),
+    interrupt: () => end('interrupted'),
+  };
 }
 
 /** What it gives back closes the microphone, and resolves to the words. */
@@ -100,7 +106,7 @@ function openMicrophone(
   return async (setback: Setback | null): Promise<string> => {
     if (!setback) {
       await isPaidFor;
-      await withinTime(clock, LAST_RESULT_WAIT_MS, dictation.finish());
+      await dictation.finish();
     }
     dictation.cancel();
     stopWaiting();

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { MINUTE_MS, SECOND_MS } from '@/domain/durations';
+import { MINUTE_MS } from '@/domain/durations';
 import type { LangCode } from '@/domain/languages';
+import { useOutOfSight } from '@/hooks/useOutOfSight';
 import { cancelAll } from '@/lib/cancelAll';
 import { usePorts } from '@/lib/ports';
 import {
@@ -11,20 +11,21 @@ import {
   type Dictation,
   type ListeningProblem,
 } from '@/lib/speech/dictation';
-import { withinTime } from '@/lib/withinTime';
 
 const LONGEST_ANSWER_MS = MINUTE_MS;
-const LAST_WORDS_WAIT_MS = 2 * SECOND_MS;
 
 type Listening = { status: 'off' | 'on' } | { status: 'failed'; problem: ListeningProblem };
 
-/** The microphone, for one answer. It goes off when its caller leaves the screen. */
+/** The microphone, for one answer. It goes off when its caller is out of sight. */
 export function useDictation(lang: LangCode, onWords: (text: string) => void) {
   const ports = usePorts();
   const [listening, setListening] = useState<Listening>({ status: 'off' });
   const dictation = useRef<Dictation>(null);
   const report = useEffectEvent(onWords);
   const isOn = listening.status === 'on';
+
+  const turnOff = useCallback(() => setListening({ status: 'off' }), []);
+  useOutOfSight(turnOff);
 
   useEffect(() => {
     if (!isOn) return;
@@ -35,17 +36,8 @@ export function useDictation(lang: LangCode, onWords: (text: string) => void) {
       onProblem: (problem) => setListening({ status: 'failed', problem }),
     });
     dictation.current = started;
-
-    const turnOff = () => setListening({ status: 'off' });
-    const leaving = AppState.addEventListener('change', (state) => {
-      if (state === 'background') turnOff();
-    });
-    return cancelAll(
-      () => started.cancel(),
-      () => leaving.remove(),
-      ports.clock.after(LONGEST_ANSWER_MS, turnOff)
-    );
-  }, [isOn, ports, lang]);
+    return cancelAll(() => started.cancel(), ports.clock.after(LONGEST_ANSWER_MS, turnOff));
+  }, [isOn, ports, lang, turnOff]);
 
   async function start(): Promise<void> {
     const problem = await findListeningProblem(ports);
@@ -53,10 +45,8 @@ export function useDictation(lang: LangCode, onWords: (text: string) => void) {
   }
 
   async function finish(): Promise<void> {
-    if (dictation.current) {
-      await withinTime(ports.clock, LAST_WORDS_WAIT_MS, dictation.current.finish());
-    }
-    setListening({ status: 'off' });
+    await dictation.current?.finish();
+    turnOff();
   }
 
   return { ...listening, toggle: () => void (isOn ? finish() : start()) };

@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 import * as z from 'zod';
 
+import { useOutOfSight } from '@/hooks/useOutOfSight';
 import { useServerEvent } from '@/hooks/useRealtime';
 import { usePorts } from '@/lib/ports';
 import { cacheTurn, startSession } from '@/modules/tutor';
@@ -30,23 +29,11 @@ export function useCall(course: Course, situation: string | undefined): Call {
 
   useEffect(() => call.open(), [call]);
   useEffect(() => call.setMode(mode), [call, mode]);
-  useFocusEffect(useCallback(() => followForeground(call), [call]));
+  useOutOfSight(call.leave, call.comeBack);
   useServerEvent('voice.answered', ({ turn }) => {
     const { session, exchanges } = call.store.getState();
     const isOwn = exchanges.some(({ turnId }) => turnId === turn.messages[0].clientId);
     if (session && isOwn) void cacheTurn(session.id, turn);
   });
   return call;
-}
-
-function followForeground({ leave, comeBack }: Call) {
-  comeBack();
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'background') leave();
-    if (state === 'active') comeBack();
-  });
-  return () => {
-    subscription.remove();
-    leave();
-  };
 }
