@@ -1,5 +1,5 @@
 import { max } from 'date-fns/max';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { usePorts } from '@/lib/ports';
 import type { ReviewCard } from '@/schemas/review';
@@ -42,9 +42,16 @@ export function useSitting(due: ReviewCard[]): Sitting & { done: number; total: 
     if (verdict.kind === 'right') record(judged);
   }
 
-  function leave(shown: Attempt): void {
-    // A miss waits until here, because the learner may yet count it as right.
-    if (shown.verdict.kind !== 'right') record(shown);
+  // A miss waits until its card is left, because the learner may yet count it as right.
+  function recordMiss(): void {
+    if (attempt && attempt.verdict.kind !== 'right') record(attempt);
+  }
+
+  const leaveScreen = useEffectEvent(recordMiss);
+  useEffect(() => () => leaveScreen(), []);
+
+  function next(): void {
+    recordMiss();
     setAttempt(null);
     setDone(done + 1);
   }
@@ -52,7 +59,6 @@ export function useSitting(due: ReviewCard[]): Sitting & { done: number; total: 
   if (attempt) {
     const others = due.filter(({ id }) => id !== attempt.card.id);
     const countAsRight = () => judge(attempt.card, { kind: 'right' });
-    const next = () => leave(attempt);
     return {
       status: 'showing',
       attempt,
