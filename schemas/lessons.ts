@@ -77,6 +77,8 @@ export interface LessonStep {
   /** Also the line id of its target. */
   id: string;
   prompt: string;
+  /** The line id of its prompt. */
+  promptId: string;
   /** Left out until the step is passed or revealed. */
   target?: string;
   /** Oldest first. They go when their session is deleted, or the module is practised again. */

@@ -193,3 +193,13 @@ test('a finished module can be talked through, practised again and deleted', asy
   await expect(page).toHaveURL('/lessons');
   await expect(card).toBeHidden();
 });
+
+test('with bilingual mode off, a prompt can be translated', async ({ page, learner }) => {
+  const lesson = lessonScreen(page);
+  await buy(learner);
+  await page.goto(`/lessons/${(await buildLesson(learner, { explainLang: null })).id}`);
+
+  await lesson.button('Translate').click();
+  await lesson.expectText((await buildLesson(learner)).module.steps[0].prompt);
+  await expectAccessible(page);
+});

@@ -62,11 +62,16 @@ export const lessonSteps = pgTable(
       .references(() => lessonModules.id, { onDelete: 'cascade' }),
     position: integer().notNull(),
     prompt: text().notNull(),
+    promptId: uuid().notNull().defaultRandom(),
+    promptHelp: jsonb().$type<LineHelp>(),
     target: text().notNull(),
     kana: text(),
     help: jsonb().$type<LineHelp>(),
   },
-  (table) => [uniqueIndex('lesson_steps_in_order').on(table.moduleId, table.position)]
+  (table) => [
+    uniqueIndex('lesson_steps_in_order').on(table.moduleId, table.position),
+    uniqueIndex().on(table.promptId),
+  ]
 );
 
 /** What was said stays in its session, so that deleting the session deletes it here too. */

@@ -34,9 +34,10 @@ export async function presentModule({ db }: Platform, module: Module): Promise<L
   return {
     ...toSummary(module),
     promptLang: module.explainLang ?? module.lang,
-    steps: steps.map(({ id, position, prompt, target }) => ({
+    steps: steps.map(({ id, position, prompt, promptId, target }) => ({
       id,
       prompt,
+      promptId,
       target: position < module.settledSteps ? target : undefined,
       attempts: attempts.filter(({ step }) => step === position).map(({ attempt }) => attempt),
     })),
@@ -57,7 +58,7 @@ export async function exportModules({ db }: Platform, learnerId: string) {
   return modules.map((module) => ({
     ...toSummary(module),
     steps: settled
-      .filter(({ step }) => step.moduleId === module.id)
-      .map(({ step: { prompt, target } }) => ({ prompt, target })),
+      .filter((step) => step.moduleId === module.id)
+      .map(({ prompt, target }) => ({ prompt, target })),
   }));
 }

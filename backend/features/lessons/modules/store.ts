@@ -1,8 +1,7 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt } from 'drizzle-orm';
 
 import type { Database } from '@/backend/db/database';
 import { onlyRow } from '@/backend/db/rows';
-import { withHelp, type HelpedLine } from '@/backend/features/tutor';
 import type { LangCode } from '@/domain/languages';
 
 import type { WrittenStep } from '../building/rules';
@@ -74,33 +73,13 @@ export function findSteps(db: Database, moduleId: string): Promise<Step[]> {
   return db.select().from(lessonSteps).where(inModule).orderBy(lessonSteps.position);
 }
 
-/** The learner's steps whose targets they have seen, or just the one that `stepId` names. */
-export function findSettledSteps(db: Database, userId: string, stepId?: string) {
+/** The learner's steps whose targets they have seen. */
+export function findSettledSteps(db: Database, userId: string): Promise<Step[]> {
   const isSettled = lt(lessonSteps.position, lessonModules.settledSteps);
-  const isWanted = stepId ? eq(lessonSteps.id, stepId) : undefined;
   return db
-    .select({ step: lessonSteps, module: lessonModules })
+    .select(getTableColumns(lessonSteps))
     .from(lessonSteps)
     .innerJoin(lessonModules, eq(lessonModules.id, lessonSteps.moduleId))
-    .where(and(eq(lessonModules.userId, userId), isSettled, isWanted))
+    .where(and(eq(lessonModules.userId, userId), isSettled))
     .orderBy(lessonSteps.position);
-}
-
-export async function findTargetLine(
-  db: Database,
-  { learnerId, lineId }: { learnerId: string; lineId: string }
-): Promise<HelpedLine | undefined> {
-  const [found] = await findSettledSteps(db, learnerId, lineId);
-  if (!found) return undefined;
-
-  return {
-    text: found.step.target,
-    lang: found.module.lang,
-    explainLang: found.module.explainLang,
-    help: found.step.help ?? {},
-    async addHelp(added) {
-      const help = withHelp(lessonSteps.help, added);
-      await db.update(lessonSteps).set({ help }).where(eq(lessonSteps.id, lineId));
-    },
-  };
 }

@@ -38,7 +38,12 @@ test('a typed situation gives a free module with prompts and no target', async (
     promptLang: 'en',
   });
   expect(lesson.module.steps).toEqual(
-    Array(4).fill({ id: expect.any(String), prompt: expect.any(String), attempts: [] })
+    Array(4).fill({
+      id: expect.any(String),
+      prompt: expect.any(String),
+      promptId: expect.any(String),
+      attempts: [],
+    })
   );
   expect(await lesson.balance()).toMatchObject({ messages: 60, voiceSeconds: 900 });
 

@@ -145,3 +145,15 @@ test('modules are exported, and erased with the account', async () => {
   await erasingAccount.call(server.platform, { learnerId: learner.id });
   expect(await findModulesOf(server.platform.db, learner.id)).toEqual([]);
 });
+
+test('a prompt in the language that is being learned gets help, which gives no target away', async () => {
+  const lesson = await buildPaidLesson(server, { lang: 'zh', explainLang: null });
+  const [{ prompt, promptId }] = lesson.module.steps;
+  const read = ({ api }, lineId) => api.tutor.reading.mutate({ lineId });
+
+  for (const lineId of [promptId, promptId.toUpperCase()]) {
+    const { pieces } = await read(lesson.learner, lineId);
+    expect(pieces.map(({ text }) => text).join('')).toBe(prompt);
+  }
+  await expect(read(await server.addLearner(), promptId)).rejects.toMatchObject(NOT_FOUND);
+});

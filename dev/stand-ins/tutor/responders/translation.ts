@@ -4,6 +4,7 @@ import { OPENERS } from '@/backend/features/tutor/model/openers';
 import type { LangCode } from '@/domain/languages';
 
 import { joinSentences, languageNameSchema } from '../languages';
+import { ALL_STEPS } from '../modules';
 import { PHRASEBOOK } from '../phrasebook';
 import { CANNOT_TRANSLATE } from '../phrases';
 
@@ -34,5 +35,6 @@ export function respondToTranslation(input: unknown) {
 function knownPhrases(lang: LangCode): string[] {
   const { greeting, questions } = OPENERS[lang];
   const openers = [...greeting, ...Object.values(questions).flat()].map((line) => line.trim());
-  return [...PHRASEBOOK.map((phrase) => phrase[lang]), ...openers];
+  const prompts = ALL_STEPS.map(({ prompt }) => prompt[lang]);
+  return [...PHRASEBOOK.map((phrase) => phrase[lang]), ...openers, ...prompts];
 }

@@ -24,7 +24,7 @@ export function Question({ composing, ...place }: StepProps & { composing: Compo
   const input = <AnswerInput composing={composing} lang={lang} isSpeaking={isSpeaking} />;
 
   return (
-    <StepPage footer={input} {...place}>
+    <StepPage footer={input} onConsult={mic.interrupt} {...place}>
       <ModelAnswer onConsult={mic.interrupt} {...place} />
       <MicPanel state={mic.state} lang={lang} onTap={mic.toggle} />
       <OnwardButton variant="plain" {...place} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { WrenBubble } from '@/modules/tutor';
 
 import { DeleteModuleButton } from '../DeleteModuleButton';
 import type { StepProps } from '../ModelAnswer';
@@ -11,10 +12,11 @@ import { CompletionBar } from '../CompletionBar';
 interface StepPageProps extends StepProps {
   children: ReactNode;
   footer?: ReactNode;
+  onConsult?: () => void;
 }
 
 /** What stays in place through a step: the progress, and the task. */
-export function StepPage({ module, step, footer, children }: StepPageProps) {
+export function StepPage({ module, step, footer, onConsult, children }: StepPageProps) {
   const { t } = useTranslation('lessons');
   return (
     <Screen
@@ -25,9 +27,18 @@ export function StepPage({ module, step, footer, children }: StepPageProps) {
       footer={footer}
     >
       <CompletionBar module={module} />
-      <Text variant="heading" headingLevel={2} lang={module.promptLang}>
-        {step.prompt}
-      </Text>
+      {module.promptLang === module.lang ? (
+        <WrenBubble
+          lineId={step.promptId}
+          text={step.prompt}
+          lang={module.lang}
+          onConsult={onConsult}
+        />
+      ) : (
+        <Text variant="heading" headingLevel={2} lang={module.promptLang}>
+          {step.prompt}
+        </Text>
+      )}
       {children}
     </Screen>
   );
