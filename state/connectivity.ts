@@ -2,9 +2,9 @@ import { create } from 'zustand';
 
 import type { Cancel } from '@/domain/clock';
 
-export type Connectivity = 'online' | 'slow' | 'offline';
+type Connectivity = 'online' | 'slow' | 'offline';
 
-const useEvidence = create(() => ({ isReachable: true, isSlow: false }));
+const useEvidence = create(() => ({ isReachable: true, isSlow: false, isFailing: false }));
 
 /** Requests, the socket and the device all report here, and the latest word stands. */
 export function reportReachable(isReachable: boolean): void {
@@ -15,6 +15,11 @@ export function reportSlow(isSlow: boolean): void {
   useEvidence.setState({ isSlow });
 }
 
+/** The server answers, but with faults in place of what an open screen asked for. */
+export function reportFailing(isFailing: boolean): void {
+  useEvidence.setState({ isFailing });
+}
+
 export function onBackOnline(listener: () => void): Cancel {
   return useEvidence.subscribe((now, before) => {
     if (now.isReachable && !before.isReachable) listener();
@@ -22,8 +27,8 @@ export function onBackOnline(listener: () => void): Cancel {
 }
 
 export function useConnectivity(): Connectivity {
-  return useEvidence(({ isReachable, isSlow }) => {
+  return useEvidence(({ isReachable, isSlow, isFailing }) => {
     if (!isReachable) return 'offline';
-    return isSlow ? 'slow' : 'online';
+    return isSlow || isFailing ? 'slow' : 'online';
   });
 }

@@ -3,7 +3,7 @@ import { createTRPCOptionsProxy } from '@trpc/tanstack-react-query';
 
 import { settings } from '@/config/settings';
 import { systemClock } from '@/domain/clock';
-import { createClients, toFailure, type Api } from '@/lib/api';
+import { createClients, isServerFault, type Api } from '@/lib/api';
 
 import { reportReachable } from './connectivity';
 import { setSession, tokenOf, useSession } from './sessionStore';
@@ -39,7 +39,7 @@ export const queryClient = new QueryClient({
     // Offline, a call fails at once instead of pausing, so that a screen can say so.
     queries: {
       networkMode: 'always',
-      retry: (failures, error) => failures < 1 && toFailure(error).kind === 'unexpected',
+      retry: (failures, error) => failures < 1 && isServerFault(error),
       // What is collected also leaves the offline cache, which keeps its own bound.
       gcTime: Infinity,
     },

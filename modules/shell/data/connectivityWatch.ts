@@ -2,13 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { Cancel } from '@/domain/clock';
-import { SECOND_MS } from '@/domain/durations';
 import { cancelAll } from '@/lib/cancelAll';
 import type { Ports } from '@/lib/ports';
-import { onBackOnline, reportReachable, reportSlow } from '@/state/connectivity';
+import { onBackOnline, reportReachable } from '@/state/connectivity';
 import { queryClient } from '@/state/server';
 
-const SLOW_AFTER_MS = 4 * SECOND_MS;
+import { watchFailedReads, watchSlowReads } from './readWatch';
 
 function catchUp(): void {
   void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
@@ -44,23 +43,6 @@ function watchForeground({ realtime }: Ports): Cancel {
   return () => subscription.remove();
 }
 
-function watchSlowReads({ clock }: Ports): Cancel {
-  let cancelWait: Cancel | null = null;
-
-  function settle(): void {
-    cancelWait?.();
-    cancelWait = null;
-    reportSlow(false);
-  }
-
-  const stopWatching = queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type !== 'updated' && type !== 'removed') return;
-    if (queryClient.isFetching() === 0) settle();
-    else cancelWait ??= clock.after(SLOW_AFTER_MS, () => reportSlow(true));
-  });
-  return cancelAll(settle, stopWatching);
-}
-
 /** Tells online from slow from offline, and reads again what may have changed in a gap. */
 export function watchConnectivity(ports: Ports): Cancel {
   return cancelAll(
@@ -69,6 +51,7 @@ export function watchConnectivity(ports: Ports): Cancel {
     watchSocket(ports),
     watchNetwork(ports),
     watchForeground(ports),
-    watchSlowReads(ports)
+    watchSlowReads(ports),
+    watchFailedReads(ports)
   );
 }
