@@ -1,3 +1,5 @@
+import { buy } from '@/tests/support/credits';
+
 import { signInByCode } from './signInSteps';
 import { expect, expectAccessible, test } from './support';
 
@@ -5,14 +7,14 @@ const offlineNotice = (page) => page.getByText('You’re offline. Showing');
 const balanceOf = (page, messages) =>
   page.getByRole('button', { name: new RegExp(`^Balance.* ${messages} messages`) });
 
-async function buyPack(learner) {
-  const { body } = await learner.post('/dev/receipt', { productId: 'instant' });
-  await learner.api.billing.redeem.mutate(body);
+async function signOut(page) {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 }
 
 test.use({ serviceWorkers: 'allow' });
 test.beforeEach(async ({ page, learner }) => {
-  await buyPack(learner);
+  await buy(learner);
   await page.goto('/');
   await expect(balanceOf(page, 60)).toBeVisible();
 });
@@ -37,7 +39,7 @@ test('with the server gone the app reloads signed in, and later catches up', asy
   await page.getByRole('button', { name: /^Learning language/ }).click();
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await buyPack(learner);
+  await buy(learner);
   link.restore();
   await expect(balanceOf(page, 120)).toBeVisible();
   await expect(offlineNotice(page)).toBeHidden();
@@ -56,6 +58,21 @@ test('a slow link shows what is saved, and says so', async ({ page, link }) => {
   await expect(page.getByText('Slow connection')).toBeVisible();
   await expect(minutes).toBeVisible();
   link.restore();
+  await expect(page.getByText('Showing what’s saved')).toBeHidden();
+});
+
+test('a read that the server fails shows what is saved, says so, and is tried again', async ({
+  page,
+  server,
+}) => {
+  const rename = (from, to) => server.platform.db.execute(`alter table ${from} rename to ${to}`);
+  await rename('practice_days', 'out_of_reach');
+  await page.reload();
+
+  await expect(page.getByText('Showing what’s saved')).toBeVisible();
+  await expect(balanceOf(page, 60)).toBeVisible();
+
+  await rename('out_of_reach', 'practice_days');
   await expect(page.getByText('Showing what’s saved')).toBeHidden();
 });
 
@@ -78,6 +95,18 @@ test('a draft typed in one tab is there in the other', async ({ page, context })
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('hola');
 });
 
+test('a sign-out that the server never hears of still reaches the other tab', async ({
+  page,
+  context,
+}) => {
+  const otherTab = await context.newPage();
+  await otherTab.route('**/auth/sign-out', (route) => route.abort());
+  await otherTab.goto('/settings');
+  await signOut(otherTab);
+
+  await expect(page).toHaveURL('/welcome');
+});
+
 test('after sign-out, the next account sees nothing of the last', async ({
   page,
   server,
@@ -89,8 +118,7 @@ test('after sign-out, the next account sees nothing of the last', async ({
   await page.goto('/settings');
   expect(await stored()).toContain('un secreto');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
   await expect(page).toHaveURL('/welcome');
   expect(await stored()).not.toContain('saywren.');
   await expect(() => expect(learner.api.profile.get.query()).rejects.toThrow()).toPass();

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as z from 'zod';
 
+import type { Cancel } from '@/domain/clock';
 import { parseStored } from '@/lib/parseStored';
 import type { TokenStore } from '@/lib/ports/tokenStore';
-import type { Profile, SignedIn } from '@/schemas/accounts';
-import { langSchema, levelSchema } from '@/schemas/common';
+import { courseSchema, type Profile, type SignedIn } from '@/schemas/accounts';
+import { langSchema } from '@/schemas/common';
 
 // Apart from the cache, so that the app opens signed in even when the cache is dropped.
 const PROFILE_KEY = 'saywren.profile';
@@ -15,7 +16,7 @@ const profileSchema: z.ZodType<Profile> = z.object({
   displayName: z.string(),
   avatarUrl: z.string().nullable(),
   spokenLangs: z.array(langSchema),
-  learning: z.array(z.object({ lang: langSchema, level: levelSchema })),
+  learning: z.array(courseSchema),
   activeLang: langSchema,
   interfaceLang: langSchema,
   interests: z.array(z.string()),
@@ -35,10 +36,23 @@ export async function readSavedSession(tokenStore: TokenStore): Promise<SignedIn
   return token && profile ? { token, profile } : null;
 }
 
-export function saveProfile(profile: Profile): Promise<void> {
+export function rememberProfile(profile: Profile): Promise<void> {
   return AsyncStorage.setItem(PROFILE_KEY, JSON.stringify(profile));
 }
 
 export async function forgetSavedSession(tokenStore: TokenStore): Promise<void> {
   await Promise.all([tokenStore.clear(), AsyncStorage.removeItem(PROFILE_KEY)]);
+}
+
+/** A browser's tabs share one saved session, and any of them may sign it in or out. */
+export function onAccountChangedInOtherTab(listener: () => void): Cancel {
+  if (process.env.EXPO_OS !== 'web') return () => {};
+
+  const idIn = (json: string | null) => parseStored(profileSchema, json)?.id;
+  function onStorage({ key, oldValue, newValue }: StorageEvent): void {
+    if (key === PROFILE_KEY && idIn(oldValue) !== idIn(newValue)) listener();
+  }
+
+  window.addEventListener('storage', onStorage);
+  return () => window.removeEventListener('storage', onStorage);
 }

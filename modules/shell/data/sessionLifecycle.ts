@@ -9,7 +9,12 @@ import { setSession, tokenOf, useSession } from '@/state/sessionStore';
 import { watchConnectivity } from './connectivityWatch';
 import { keepOfflineCache } from './offlineCache';
 import { keepProfileFresh } from './profileSync';
-import { forgetSavedSession, readSavedSession, saveProfile } from './savedSession';
+import {
+  forgetSavedSession,
+  onAccountChangedInOtherTab,
+  readSavedSession,
+  rememberProfile,
+} from './savedSession';
 
 /** Starts all that runs for one account, and returns the way to end it. */
 function beginAccount(ports: Ports, { token, profile }: SignedIn): Cancel {
@@ -25,7 +30,7 @@ function beginAccount(ports: Ports, { token, profile }: SignedIn): Cancel {
 }
 
 function followProfile({ realtime }: Ports, { token, profile }: SignedIn): void {
-  void saveProfile(profile);
+  void rememberProfile(profile);
   const isSuspensionLifted = realtime.status() === 'suspended' && profile.status === 'active';
   if (isSuspensionLifted) realtime.connect(token);
 }
@@ -55,5 +60,9 @@ export function runSession(ports: Ports): Cancel {
 
   // If the keychain cannot be read, signing in again finds the account's drafts as they were.
   restore(ports).catch(() => setSession({ status: 'signedOut' }));
-  return cancelAll(() => endAccount?.(), stopFollowing);
+  return cancelAll(
+    () => endAccount?.(),
+    stopFollowing,
+    onAccountChangedInOtherTab(() => location.reload())
+  );
 }
