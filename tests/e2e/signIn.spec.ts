@@ -111,3 +111,19 @@ test('an unreachable server is said so, and the address stays for another try', 
   await page.getByRole('button', { name: 'Change email' }).click();
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(EMAIL);
 });
+
+test.describe('on a new device in Montreal', () => {
+  test.use({ locale: 'fr-CA', timezoneId: 'America/Toronto' });
+
+  test('a returning learner gets its language and its time zone', async ({ page, server }) => {
+    const { email, api } = await server.addLearner({ timezone: 'Asia/Tokyo' });
+    await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+    await page.getByRole('button', { name: 'Envoyer le code' }).click();
+    await expect(page.getByRole('textbox', { name: 'Chiffre du code' }).first()).toBeFocused();
+    await page.keyboard.type(newestCode(server, email));
+
+    await expect
+      .poll(() => api.profile.get.query())
+      .toMatchObject({ interfaceLang: 'fr', timezone: 'America/Toronto' });
+  });
+});
