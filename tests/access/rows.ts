@@ -6,8 +6,8 @@ export const ALLOWED = 'allowed';
 /** Not refused, but without effect. */
 export const IGNORED = 'ignored';
 export const STAFF_ONLY = 'sent to the staff sign-in';
-export const SIGNED_OUT = 'server:refusals.signedOut';
-export const SUSPENDED = 'server:refusals.suspended';
+const SIGNED_OUT = 'server:refusals.signedOut';
+const SUSPENDED = 'server:refusals.suspended';
 export const NOT_FOUND = 'server:refusals.notFound';
 export const MUTED = 'safety:refusals.muted';
 
