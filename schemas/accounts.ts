@@ -4,7 +4,6 @@ import type { LangCode } from '@/domain/languages';
 
 import { langSchema, levelSchema, typedLine } from './common';
 
-export const CODE_LENGTH = 6;
 export const DISPLAY_NAME_MAX = 30;
 export const AVATAR_MAX_BYTES = 15 * 1024 * 1024;
 export const DELETE_CONFIRMATION = 'DELETE';
@@ -16,30 +15,6 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, 'accounts:refusals.emailNotValid')
   .pipe(z.email('accounts:refusals.emailNotValid'));
-
-/** The digits of a code, however it was pasted or typed: `123 456`, `１２３４５６`. */
-export function codeDigits(typed: string): string {
-  return typed.normalize('NFKC').replace(/\D/g, '');
-}
-
-/** A random secret that the device makes for one tap, and sends again when it retries. */
-const attemptIdSchema = z.string().min(16).max(128);
-
-export const startSignInSchema = z.object({
-  email: emailSchema,
-  attemptId: attemptIdSchema.optional(),
-  interfaceLang: langSchema.default('en'),
-});
-export type StartSignIn = z.infer<typeof startSignInSchema>;
-
-export const verifyCodeSchema = z.object({
-  email: emailSchema,
-  code: z.string().max(64, 'accounts:refusals.codeNotValid').overwrite(codeDigits),
-  attemptId: attemptIdSchema.optional(),
-});
-export type VerifyCode = z.infer<typeof verifyCodeSchema>;
-
-export const googleSignInSchema = z.object({ idToken: z.string().max(8192) });
 
 function distinct<Item>(items: Item[]): Item[] {
   return [...new Set(items)];

@@ -4,7 +4,8 @@ import { deleteCookie, setCookie } from 'hono/cookie';
 import type { HttpEnv } from '@/backend/middleware/requestScope';
 import { parseInput } from '@/backend/platform/refusal';
 import { SECOND_MS } from '@/domain/durations';
-import { emailSchema, verifyCodeSchema } from '@/schemas/accounts';
+import { emailSchema } from '@/schemas/accounts';
+import { verifyCodeSchema } from '@/schemas/signIn';
 
 import { readForm } from '../inputs';
 import { problemOf } from '../problem';

@@ -5,7 +5,7 @@ import type { Sweep } from '@/backend/jobs';
 import { fingerprint, newToken, Refusal, type Platform } from '@/backend/platform';
 import type { Mail } from '@/backend/ports/mailer';
 import { HOUR_MS } from '@/domain/durations';
-import type { VerifyCode } from '@/schemas/accounts';
+import type { VerifyCode } from '@/schemas/signIn';
 
 import * as store from './store';
 

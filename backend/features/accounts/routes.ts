@@ -5,14 +5,9 @@ import { bodyUpTo, MAX_JSON_BYTES, readBody } from '@/backend/middleware/body';
 import type { HttpEnv } from '@/backend/middleware/requestScope';
 import { notFound } from '@/backend/platform';
 import { requireOnboarded } from '@/backend/platform/access';
-import {
-  AVATAR_MAX_BYTES,
-  googleSignInSchema,
-  startSignInSchema,
-  verifyCodeSchema,
-  type Profile,
-} from '@/schemas/accounts';
+import { AVATAR_MAX_BYTES, type Profile } from '@/schemas/accounts';
 import { idSchema } from '@/schemas/common';
+import { googleSignInSchema, startSignInSchema, verifyCodeSchema } from '@/schemas/signIn';
 
 import { replaceAvatar } from './avatars/service';
 import { findAvatarImage } from './avatars/store';

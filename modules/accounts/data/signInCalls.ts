@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@/domain/durations';
 import { toFailure } from '@/lib/api';
-import type { SignedIn, StartSignIn, VerifyCode } from '@/schemas/accounts';
+import type { SignedIn } from '@/schemas/accounts';
+import type { StartSignIn, VerifyCode } from '@/schemas/signIn';
 import { http } from '@/state/server';
 import { signIn } from '@/state/session';
 

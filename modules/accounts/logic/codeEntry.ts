@@ -1,4 +1,4 @@
-import { CODE_LENGTH, codeDigits } from '@/schemas/accounts';
+import { CODE_LENGTH, codeDigits } from '@/schemas/signIn';
 
 export interface CodeEntry {
   code: string;

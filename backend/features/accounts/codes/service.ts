@@ -17,7 +17,7 @@ import {
 } from '@/backend/platform';
 import type { Mail } from '@/backend/ports/mailer';
 import { HOUR_MS, MINUTE_MS } from '@/domain/durations';
-import { CODE_LENGTH, type StartSignIn, type VerifyCode } from '@/schemas/accounts';
+import { CODE_LENGTH, type StartSignIn, type VerifyCode } from '@/schemas/signIn';
 
 import { judgeTry } from './rules';
 import * as store from './store';

@@ -6,7 +6,7 @@ import OtpCells from 'react-native-otp-textinput';
 import { fontStyle } from '@/components/typography';
 import { radius, space } from '@/config/theme';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
-import { CODE_LENGTH } from '@/schemas/accounts';
+import { CODE_LENGTH } from '@/schemas/signIn';
 
 import { afterTyping, withoutLastDigit, type CodeEntry } from '../../logic/codeEntry';
 

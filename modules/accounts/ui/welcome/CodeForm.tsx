@@ -9,7 +9,7 @@ import { ErrorNotice } from '@/components/ErrorNotice';
 import { Notice } from '@/components/Notice';
 import { space } from '@/config/theme';
 import { isRefusal } from '@/lib/api';
-import { CODE_LENGTH } from '@/schemas/accounts';
+import { CODE_LENGTH } from '@/schemas/signIn';
 
 import { signInWithCode } from '../../data/signInCalls';
 import { useSendCode } from '../../data/useSendCode';
