@@ -29,11 +29,11 @@ export interface ListRowProps extends Pick<
 
 export function ListRow(props: ListRowProps) {
   const { title, lang, subtitle, icon, tone, leading, trailing, onPress, ...control } = props;
-  const isDecorated = !useLargeText();
+  const isLargeText = useLargeText();
   const content = (
     <>
-      {isDecorated && (icon ? <IconTile icon={icon} tone={tone} size={40} /> : leading)}
-      <View style={styles.words}>
+      {!isLargeText && (icon ? <IconTile icon={icon} tone={tone} size={40} /> : leading)}
+      <View style={[styles.words, isLargeText && styles.wideWords]}>
         <Text weight="medium" tone={tone === 'danger' ? 'danger' : 'heading'} lang={lang}>
           {title}
         </Text>
@@ -65,5 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  words: { flex: 1, minWidth: '25%' },
+  words: { flex: 1 },
+  // Leaves room for a chevron, and sends a switch or a button to the next line.
+  wideWords: { minWidth: '80%' },
 });

@@ -8,7 +8,7 @@ import type { LangCode } from '@/domain/languages';
 import { themedStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { BarTextScope, Text } from './Text';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -39,12 +39,12 @@ export function ScreenHeader({ title, titleLang, subtitle, right, onBack }: Scre
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text inBar variant="caption" tone="quiet" numberOfLines={1}>
+            <Text inBar variant="caption" tone="quiet" numberOfLines={2}>
               {subtitle}
             </Text>
           )}
         </View>
-        {right}
+        <BarTextScope>{right}</BarTextScope>
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useMemo, type PropsWithChildren } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Theme, Tone } from '@/config/theme';
@@ -17,12 +17,12 @@ interface Look {
   tone?: TextTone;
   /** The language of the words, where it may differ from the interface's. */
   lang?: LangCode;
+  /** In a header or a row of controls, which must leave the screen to its content. */
+  inBar?: boolean;
 }
 
 interface TextProps extends Omit<NativeTextProps, 'lang'>, Look {
   centered?: boolean;
-  /** In a header or a row of controls, which must leave the screen to its content. */
-  inBar?: boolean;
   /** Lists the text among a screen reader's headings. A screen's header is level 1. */
   headingLevel?: 1 | 2 | 3;
 }
@@ -40,6 +40,12 @@ export function toneColor({ colors, tones }: Theme, tone: TextTone): string {
 }
 
 const OuterLook = createContext<Look>({});
+const BAR_LOOK: Look = { inBar: true };
+
+/** Sets `inBar` for all the text inside, that of buttons and tags too. */
+export function BarTextScope({ children }: PropsWithChildren) {
+  return <OuterLook value={BAR_LOOK}>{children}</OuterLook>;
+}
 
 /** A Text inside another keeps whatever part of the outer look it does not set. */
 export function Text(props: TextProps) {
@@ -51,13 +57,16 @@ export function Text(props: TextProps) {
     headingLevel,
     tone = outer.tone ?? (headingLevel ? 'heading' : 'body'),
     centered,
-    inBar,
+    inBar = outer.inBar,
     style,
     ...rest
   } = props;
   const theme = useTheme();
   const { lang: interfaceLang } = useInterfaceLang();
-  const look = useMemo(() => ({ variant, weight, tone, lang }), [variant, weight, tone, lang]);
+  const look = useMemo(
+    () => ({ variant, weight, tone, lang, inBar }),
+    [variant, weight, tone, lang, inBar]
+  );
   const maxScale = MAX_SCALES[inBar ? 'bar' : variant];
 
   return (

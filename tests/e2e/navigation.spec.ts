@@ -14,6 +14,31 @@ test('an unknown address offers the way home', async ({ page }) => {
   await expect(greeting(page)).toBeVisible();
 });
 
+test('a link to something that is gone, or that was cut short, has a way on', async ({ page }) => {
+  const deadEnds = [
+    ['/sessions', 'Open History', '/history'],
+    ['/lessons', 'Back to Lessons', '/lessons'],
+    ['/rooms', 'See open rooms', '/rooms'],
+    ['/friends', 'See your friends', '/friends'],
+  ];
+  for (const [folder, wayOn, destination] of deadEnds) {
+    for (const id of [crypto.randomUUID(), '3f2a']) {
+      await page.goto(`${folder}/${id}`);
+      await page.getByRole('button', { name: wayOn }).click();
+      await expect(page).toHaveURL(destination);
+    }
+  }
+});
+
+test('a screen that failed to download is fetched again by Retry', async ({ page, faults }) => {
+  await page.route('**/PaywallScreen-*.js', (route) => route.abort(), { times: 1 });
+  await page.goto('/paywall');
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Packs and plans' })).toBeVisible();
+  expect(faults.splice(0)).toEqual([expect.stringContaining('PaywallScreen')]);
+});
+
 test('the tabs work by keyboard, and the browser’s Back returns to the last one', async ({
   page,
 }) => {

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
+import { createCallAudioStandIn } from '@/dev/stand-ins/callAudio';
 import { tokenStore } from '@/lib/adapters/tokenStore';
+import { i18n } from '@/lib/i18n';
 import { useDraft } from '@/state/drafts';
 import { http } from '@/state/server';
+import { clientOf } from '@/tests/support/client';
 
 import { phoneForFile, press, type } from './support/phone';
 
@@ -56,12 +59,43 @@ test('a learner buys a pack, is corrected, and finds it in History and Progress'
   await press('Send');
   expect(await screen.findByLabelText('Correction')).toHaveTextContent(/Estoy cansado/);
   await screen.findByText(/59 messages left/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('Correction: Estoy cansado.')
+  );
 
   await press('Back');
   await press('History', 'tab');
   await screen.findByText(/1 correction\b/);
   await press('Progress', 'tab');
   expect(await screen.findByText('Badges')).toBeOnTheScreen();
+});
+
+test('a lesson is built, and a typed answer gets its card', async () => {
+  const { api, post } = clientOf('http://saywren.test', (await phone.addLearner()).token);
+  await api.billing.redeem.mutate((await post('/dev/receipt', { productId: 'instant' })).body);
+  phone.launch({ path: '/lessons' });
+
+  await press(/^Small talk/);
+  await type('Message', 'Yo soy cansado');
+  await press('Send');
+  expect(await screen.findByLabelText('Correction')).toHaveTextContent(/Estoy cansado/);
+});
+
+test('a room is created, written in and left', async () => {
+  await phone.addLearner();
+  phone.launch({ path: '/rooms', ports: { callAudio: createCallAudioStandIn() } });
+
+  await press('Create room');
+  await press('Agree and continue');
+  await type('Topic', 'El cine');
+  await press('Create');
+  await type('Message', 'Hola a todos');
+  await press('Send');
+  await screen.findByText('Hola a todos');
+  await waitFor(() => expect(screen.queryByText('Sending')).toBeNull());
+
+  await press('Leave');
+  expect(await screen.findByText('Discussion rooms')).toBeOnTheScreen();
 });
 
 test('a sheet opens and closes', async () => {
@@ -72,6 +106,19 @@ test('a sheet opens and closes', async () => {
   await screen.findByText('Add or edit languages');
   await press('Close');
   expect(screen.queryByText('Add or edit languages')).toBeNull();
+});
+
+test('a chosen language outlives a restart, with its own plurals', async () => {
+  await phone.addLearner();
+  const firstRun = phone.launch({ path: '/settings' });
+  await press(/App language/);
+  await press(/Français/, 'radio');
+  await screen.findByText('Réglages');
+  firstRun.unmount();
+  await i18n.changeLanguage('en');
+
+  phone.launch();
+  expect(await screen.findByText('0 jour')).toBeOnTheScreen();
 });
 
 test('a screen that throws offers Retry, and its draft is still there', async () => {

@@ -1,10 +1,12 @@
+import { LANG_CODES } from '@/domain/languages';
 import { runExpo } from '@/scripts/expo';
 
+let config;
 let infoPlist;
 let manifest;
 
 beforeAll(async () => {
-  const config = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']));
+  config = JSON.parse(await runExpo(['config', '--type', 'introspect', '--json']));
   const { ios, android } = config._internal.modResults;
   infoPlist = ios.infoPlist;
   manifest = android.manifest.manifest;
@@ -30,6 +32,16 @@ test('iOS asks, in our own words, only for what the app uses', () => {
   });
   expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('iOS asks in each interface language', () => {
+  const questions = LANG_CODES.flatMap((lang) => Object.entries(config.locales[lang].ios));
+
+  expect(infoPlist.CFBundleLocalizations).toEqual(LANG_CODES);
+  expect(infoPlist).toMatchObject(config.locales.en.ios);
+  expect(new Set(questions.map(([, text]) => text)).size).toBe(3 * LANG_CODES.length);
+  // Expo writes them into InfoPlist.strings without escaping.
+  expect(questions.join()).not.toMatch(/["\\]/);
 });
 
 test('Android asks only for what the app uses, and blocks what libraries would add', () => {
