@@ -8,12 +8,13 @@ import { CARDS_HELD, type ReviewCard } from '@/schemas/review';
 import type { PastMistake, Session } from '../../tutor';
 import { aiMessages, corrections } from '../../tutor/tables';
 import { mistakes, reviewCards } from '../tables';
+import { inItsSentence, type CorrectedLine } from './sentence';
 
 const STUBBORN_MISTAKES = 3;
 
 type CardFace = Omit<ReviewCard, 'id' | 'lang' | 'dueAt' | 'round' | 'memory'>;
 
-const latestMistake = sql<CardFace>`(
+const latestMistake = sql<CardFace & { line: CorrectedLine }>`(
   select json_build_object(
     'correctionId', coalesce(correction.id, fix.id),
     'source', coalesce(line.input_mode::text, 'partner'),
@@ -21,7 +22,14 @@ const latestMistake = sql<CardFace>`(
     'corrected', coalesce(correction.corrected, fix.corrected),
     'reason', coalesce(correction.reason, fix.note),
     'reasonLang', line.reason_lang,
-    'category', coalesce(correction.category, 'other')
+    'category', coalesce(correction.category, 'other'),
+    'line', json_build_object(
+      'text', coalesce(line.text, fix.original),
+      'otherQuotes', array(
+        select original from corrections
+        where message_id = line.id and id <> correction.id and not dismissed
+      )
+    )
   )
   from mistakes
   left join corrections as correction on correction.id = mistakes.correction_id
@@ -31,6 +39,10 @@ const latestMistake = sql<CardFace>`(
   order by mistakes.seq desc
   limit 1
 )`;
+
+function toFace({ line, ...face }: CardFace & { line: CorrectedLine }): CardFace {
+  return { ...face, ...inItsSentence(face, line) };
+}
 
 function soonestFirst(db: Database, where: SQL | undefined) {
   const { id, lang, dueAt, round, memory, isMastered, slips } = reviewCards;
@@ -50,7 +62,7 @@ export async function findNextCards(
   const rows = await soonestFirst(db, isWanted).limit(CARDS_HELD);
 
   return rows.map(({ id, lang, dueAt, round, memory, face }) => ({
-    ...face,
+    ...toFace(face),
     id,
     lang,
     round,
@@ -61,7 +73,7 @@ export async function findNextCards(
 
 export async function findAllCards(db: Database, userId: string) {
   const rows = await soonestFirst(db, eq(reviewCards.userId, userId));
-  return rows.map(({ face, ...schedule }) => ({ ...face, ...schedule }));
+  return rows.map(({ face, ...schedule }) => ({ ...toFace(face), ...schedule }));
 }
 
 // The words come from `corrections` alone, so what a partner wrote cannot reach the model.

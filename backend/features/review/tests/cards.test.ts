@@ -221,3 +221,21 @@ test('cards are exported, and erased with the account', async () => {
     union all select from checked_lines where user_id = ${learner.id}`);
   expect(rows).toEqual([]);
 });
+
+test.each([
+  ['¡Hola! Hoy soy cansado. Adiós.', { soy: 'estoy' }, ['Hoy soy cansado. > Hoy estoy cansado.']],
+  ['Veo la casa y la mapa', { la: 'el' }, ['la > el']],
+  ['Hoy soy mucho feliz', { soy: 'estoy', mucho: 'muy' }, ['mucho > muy', 'soy > estoy']],
+])('words quoted from %j get their sentence only where it is sure', async (text, fixes, faces) => {
+  const chat = await openPaidChat(server);
+  const corrections = Object.entries(fixes).map(([original, corrected]) => ({
+    original,
+    corrected,
+    reason: 'It is said so.',
+  }));
+  server.tutor.script({ output: { reply: 'Vale.', corrections } });
+  await chat.send(text);
+
+  const cards = await cardsOf(chat.learner);
+  expect(cards.map((card) => `${card.original} > ${card.corrected}`).sort()).toEqual(faces);
+});
