@@ -57,7 +57,7 @@ export function catchUpRecentChats(friends: Friend[]): void {
   }
 }
 
-export function useChat(friendId: string) {
+export function useDirectMessages(friendId: string) {
   useEffect(() => () => shortenChat(friendId), [friendId]);
   return useQuery(chatQuery(friendId));
 }

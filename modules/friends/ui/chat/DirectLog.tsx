@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import type { Person } from '@/schemas/accounts';
 import { useStoredValue } from '@/state/accountStorage';
 
-import { useChat, useOlderMessages } from '../../data/chats';
+import { useDirectMessages, useOlderMessages } from '../../data/chats';
 import { outbox } from '../../data/outbox';
 import { useReportReading } from '../../data/reading';
 import { linesOf, type Chat, type ChatLine } from '../../logic/chat';
@@ -19,7 +19,7 @@ const NO_MESSAGES: Chat = [];
 
 export function DirectLog({ friend: { id, isDeleted } }: { friend: Person }) {
   const { t } = useTranslation(['friends', 'common']);
-  const query = useChat(id);
+  const query = useDirectMessages(id);
   const chat = query.data ?? NO_MESSAGES;
   const queue = useStoredValue(outbox);
   const lines = useMemo(() => linesOf(chat, queue, id), [chat, queue, id]);
