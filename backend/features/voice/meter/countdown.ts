@@ -14,11 +14,7 @@ export function createCountdown(platform: Platform, connection: Connection) {
 
   function tickAfter(delayMs: number): Cancel {
     cancel();
-    cancel = platform.clock.after(delayMs, () => {
-      const ticking = tick();
-      platform.inBackground(ticking);
-      return ticking;
-    });
+    cancel = platform.clock.after(delayMs, tick);
     return cancel;
   }
 
