@@ -1,3 +1,5 @@
+import type { Clock, TimedTask } from '@/domain/clock';
+
 import type { Logger } from './logger';
 
 interface BackgroundWork {
@@ -19,5 +21,21 @@ export function trackBackgroundWork(logger: Logger): BackgroundWork {
     async settled() {
       while (running.size > 0) await Promise.all(running);
     },
+  };
+}
+
+/** Makes each timer's task background work. One that failed would otherwise end the process. */
+export function withTrackedTasks(clock: Clock, background: BackgroundWork): Clock {
+  const tracked = (task: TimedTask) => () => {
+    const work = task();
+    if (!(work instanceof Promise)) return undefined;
+    background.add(work);
+    return Promise.allSettled([work]);
+  };
+
+  return {
+    now: () => clock.now(),
+    after: (delayMs, task) => clock.after(delayMs, tracked(task)),
+    every: (intervalMs, task) => clock.every(intervalMs, tracked(task)),
   };
 }

@@ -4,7 +4,7 @@ import { aloneInDatabase, applyMigrations, createPool, databaseOver } from '../d
 import { createJobQueue } from '../jobs/queue';
 import { startScheduler } from '../jobs/scheduler';
 import type { Ports } from '../ports';
-import { trackBackgroundWork } from './background';
+import { trackBackgroundWork, withTrackedTasks } from './background';
 import type { Feature } from './feature';
 import { watchHealth } from './health';
 import type { Logger } from './logger';
@@ -51,6 +51,7 @@ export async function openPlatform(options: PlatformOptions): Promise<OpenPlatfo
   const health = await watchHealth({ bus: ports.bus, logger, settings });
   const platform: Platform = {
     ...ports,
+    clock: withTrackedTasks(ports.clock, background),
     tutorModel: capModelCalls(ports.tutorModel, settings.TUTOR_MAX_CALLS, ports.clock),
     settings,
     logger,

@@ -48,10 +48,6 @@ export function watchLogins(platform: Platform): LoginWatch {
   return {
     add: (socket, connection) => connections.set(socket, connection),
     remove: (socket) => connections.delete(socket),
-    stop: platform.clock.every(RECHECK_EVERY_MS, () => {
-      const checking = recheck();
-      platform.inBackground(checking);
-      return Promise.allSettled([checking]);
-    }),
+    stop: platform.clock.every(RECHECK_EVERY_MS, recheck),
   };
 }

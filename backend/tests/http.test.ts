@@ -55,6 +55,12 @@ test('a failed query tells neither the caller nor the log what was in it', async
   for (const secret of ['Zenobia', learner.token, learner.email]) expect(log).not.toContain(secret);
 });
 
+test('a timer whose task fails is logged, and the server carries on', async () => {
+  server.platform.clock.after(1, () => Promise.reject(new Error('the timer failed')));
+  await server.advance(1);
+  expect(logLines.join('')).toContain('the timer failed');
+});
+
 test('a flood from one address is told how long to wait', async () => {
   const guarded = await startTestServer({ environment: { REQUESTS_PER_IP_MINUTE: '2' } });
   const ask = () => fetch(`${guarded.url}/trpc/profile.get`);

@@ -1,11 +1,11 @@
 import { fetchRequestHandler } from '@trpc/server/adapters/fetch';
 import type { Handler } from 'hono';
 
+import { MAX_CALLS_PER_BATCH } from '@/domain/limits';
+
 import { loginOfRequest } from '../features/accounts';
 import type { HttpEnv } from '../middleware/requestScope';
 import { api } from './api';
-
-const MAX_CALLS_PER_BATCH = 20;
 
 export const trpcEndpoint: Handler<HttpEnv> = async (c) => {
   const login = await loginOfRequest(c.get('platform'), c.req);

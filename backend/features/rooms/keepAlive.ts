@@ -19,12 +19,7 @@ export function createKeepAlive(
 ): KeepAlive {
   const connectionIds = new Set<string>();
   let stopVouching: Cancel | undefined;
-
-  function vouch(): Promise<unknown> {
-    const vouching = vouchFor([...connectionIds]);
-    platform.inBackground(vouching);
-    return Promise.allSettled([vouching]);
-  }
+  const vouch = () => vouchFor([...connectionIds]);
 
   return {
     add(connectionId) {
