@@ -137,6 +137,7 @@ test('an auto-muted learner listens and reads, but cannot speak, write or open a
   const [ana, ben] = await people(2);
   const roomId = await pairUp(ana, ben);
   await changeProfile(east.platform, ben.id, () => ({ isMuted: true }));
+  await ben.socket.next('profile.changed');
 
   await setMuted(ben, roomId, false);
   ben.socket.send({ type: 'room.message', roomId, text: 'allô' });
