@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -33,4 +35,9 @@ const phone = (platform) => ({
 });
 
 /** @type {import('jest').Config} */
-module.exports = { testTimeout: 60_000, projects: [node, phone('ios'), phone('android')] };
+module.exports = {
+  // Each worker's servers hold connections, of which PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(availableParallelism(), 3),
+  testTimeout: 60_000,
+  projects: [node, phone('ios'), phone('android')],
+};
