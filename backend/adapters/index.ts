@@ -1,4 +1,5 @@
 import type { Clock } from '@/domain/clock';
+import { SECOND_MS } from '@/domain/durations';
 
 import type { Settings } from '../platform/settings';
 import type { Ports } from '../ports';
@@ -35,6 +36,7 @@ export async function connectAdapters(settings: Settings, clock: Clock): Promise
       url: settings.TUTOR_URL,
       model: settings.TUTOR_MODEL,
       apiKey: settings.TUTOR_API_KEY,
+      stallMs: settings.TUTOR_STALL_SECONDS && settings.TUTOR_STALL_SECONDS * SECOND_MS,
       clock,
     }),
   };

@@ -67,6 +67,8 @@ const settingsSchema = z.object({
   TUTOR_URL: address(/^https?:$/, 'http://localhost:11434/v1'),
   TUTOR_MODEL: z.string(),
   TUTOR_API_KEY: z.string().optional(),
+  // A reserved message is refunded after two minutes, so a longer wait would be of no use.
+  TUTOR_STALL_SECONDS: wholeNumber(1, 120).optional(),
   TUTOR_MAX_CALLS: wholeNumber(1, 100_000).default(100),
   SPEECH_URL: address(/^https?:$/, 'http://localhost:8880/v1').optional(),
   SPEECH_MODEL: z.string().default('tts-1'),
