@@ -10,21 +10,22 @@ test('7. With 40 s left, a call warns at 30 s, ends at 0 and is saved', async ({
   learner,
 }) => {
   const warnedAt = [];
+  let heartbeats = 0;
   page.on('websocket', (socket) =>
     socket.on('framereceived', ({ payload }) => {
       const event = typeof payload === 'string' ? JSON.parse(payload) : {};
+      if (event.type === 'heartbeat') heartbeats += 1;
       if (event.type === 'credits.low') warnedAt.push(event.remainingSeconds);
     })
   );
   const warning = page.getByText('30 seconds or less are left');
 
-  // The server's clock is moved on a little after each tick, to spare the test the whole 40 s.
+  // The server's clock is moved on a little after each heartbeat, to spare the test the whole 40 s.
   async function talkUntil(sight) {
     while (!(await sight.isVisible())) {
-      const timeLeft = await page.getByRole('timer').textContent();
       await server.advance(4000);
-      const nextTick = page.getByRole('timer').filter({ hasNotText: timeLeft });
-      await expect(nextTick.or(sight).first()).toBeVisible();
+      const earlier = heartbeats;
+      await expect.poll(() => heartbeats, { intervals: [50] }).toBeGreaterThan(earlier);
     }
   }
 
