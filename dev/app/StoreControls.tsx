@@ -3,6 +3,7 @@ import { secondsInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Button } from '@/components/Button';
 import { ErrorNotice } from '@/components/ErrorNotice';
 import { ListGroup } from '@/components/ListGroup';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
+
 import { Input } from '@/components/Input';
 import { column, space } from '@/config/theme';
 import { themedStyles } from '@/hooks/useTheme';

@@ -58,7 +58,7 @@ export async function findLogin(
 
 export async function loginOfRequest(
   platform: Platform,
-  request: HonoRequest
+  request: Pick<HonoRequest, 'header'>
 ): Promise<store.Login | undefined> {
   const token = request.header('authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
   return token ? findLogin(platform, token) : undefined;
