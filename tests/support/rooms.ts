@@ -108,6 +108,8 @@ export async function setMuted({ socket }: Peer, roomId: string, muted: boolean)
 }
 
 export async function hears(listener: Peer, speaker: Peer) {
+  // A change that was made on another server has to cross the bus first.
+  await speaker.socket.roundTrip();
   speaker.socket.raw.send(AUDIO_FRAME);
   await speaker.socket.roundTrip();
   await listener.socket.roundTrip();
