@@ -3,16 +3,16 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Pool } from 'pg';
 
 import { openChat } from '@/tests/support/chat';
 import { clientOf } from '@/tests/support/client';
 import { createTestDatabase } from '@/tests/support/database';
 import { startTestServer } from '@/tests/support/server';
 
-import { databaseOver } from '../db/database';
+import { createPool, databaseOver } from '../db/database';
 import journal from '../db/migrations/meta/_journal.json';
 import { fingerprint } from '../platform';
+import { createLogger } from '../platform/logger';
 
 const [ANA, BEN, SESSION, LINE, CHAT, AVATAR] = [1, 2, 3, 4, 5, 6].map(
   (number) => `00000000-0000-4000-8000-00000000000${number}`
@@ -60,7 +60,7 @@ let database, pool, server;
 beforeAll(() => cpSync(`${__dirname}/../db/migrations`, migrationsFolder, { recursive: true }));
 beforeEach(async () => {
   database = await createTestDatabase();
-  pool = new Pool({ connectionString: database.url });
+  pool = createPool(database.url, createLogger('silent'), { size: 1 });
 });
 afterEach(async () => {
   await Promise.all([server?.stop(), pool.end()]);
