@@ -18,7 +18,7 @@ import type { Stay } from '../tables';
 import { admit, reasonToRefuse, type Visitor } from './admission';
 import { applyChange, changeRoom, type Change } from './change';
 import { amendStay, hasArrived, holdSeat, seated, stayOf, unseat, type Seating } from './seating';
-import { lastStayIn, lockSeating, seatsOf } from './store';
+import { lastStayIn, lockSeating, markLastStayRemoved, seatsOf } from './store';
 
 const JOINS: RateLimit = { name: 'room joins', max: 60, perMs: MINUTE_MS };
 
@@ -103,12 +103,16 @@ export function removeMember(
   connection: Connection,
   { roomId, userId }: { roomId: string; userId: string }
 ): Promise<void> {
-  return changeAsMember(platform, connection, roomId, (seating, now) => {
+  return inTransaction(platform, async (tx) => {
+    const seating = await lockAsMember(tx, connection, roomId);
     const { hostId } = seating.room;
     if (hostId !== connection.learner.id || hostId === userId) {
       throw new Refusal('FORBIDDEN', 'rooms:refusals.hostOnly');
     }
-    return leaving(userId, 'removed')(seating, now);
+
+    // Otherwise one could slip out before each removal, and come back.
+    if (!stayOf(seating, userId)) return markLastStayRemoved(tx.db, roomId, userId);
+    await applyChange(tx, seating, leaving(userId, 'removed'));
   });
 }
 

@@ -57,6 +57,11 @@ export async function lastStayIn(db: Database, roomId: string, userId: string) {
   return stay;
 }
 
+export async function markLastStayRemoved(db: Database, roomId: string, userId: string) {
+  const stay = await lastStayIn(db, roomId, userId);
+  if (stay) await saveStays(db, [{ ...stay, leftReason: 'removed' }]);
+}
+
 /** In the order in which their rooms must be locked. */
 export function seatsOf(db: Database, userIds: string[]): Promise<Stay[]> {
   return db

@@ -201,6 +201,17 @@ describe('the host', () => {
     expect(await refusalToJoin(ben, roomId)).toBe('removed');
     expect(await listed(ben, roomId)).toBeUndefined();
   });
+
+  test('can also remove someone who has just left', async () => {
+    const [ana, ben] = await people(2);
+    const roomId = await gather(ana, ben);
+    await leave(ben, roomId);
+
+    ana.socket.send({ type: 'room.remove', roomId, userId: ben.id });
+    await ana.socket.roundTrip();
+    expect(await listed(ben, roomId)).toBeUndefined();
+    expect(await refusalToJoin(ben, roomId)).toBe('removed');
+  });
 });
 
 test('peer time counts only while someone else is in the room', async () => {

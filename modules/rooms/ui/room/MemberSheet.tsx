@@ -32,7 +32,7 @@ export function MemberSheet({ visit, roomId, person, onClose }: MemberSheetProps
 
   return (
     <PersonSheet subject={{ person, roomId, isBlocked: member?.isBlocked }} onClose={onClose}>
-      {isHost && member && (
+      {isHost && (
         <ListGroup>
           <ListRow
             icon="person-remove-outline"
