@@ -85,7 +85,7 @@ export interface TutorLine extends Line {
 /** What Wren made of a learner's words. */
 interface Feedback {
   corrections: SavedCorrection[];
-  /** False when only Wren's reply could be read, so that no cards does not mean no mistakes. */
+  /** False when Wren did not judge the words, so that no cards does not mean no mistakes. */
   checked: boolean;
   /** The words in the session's language, when the learner used another. */
   howToSay: string | null;

@@ -62,10 +62,9 @@ export function readyAnswerTo(text: string, step: Step, lang: LangCode): TutorTu
   return { reply: PRAISE[lang], corrections: [], checked: true, howToSay: null, doesTask: true };
 }
 
-export function verdictOn({ checked, doesTask, howToSay, corrections }: TutorTurn): Verdict {
+export function verdictOn({ doesTask, howToSay, corrections }: TutorTurn): Verdict {
   const isInAnotherLanguage = howToSay !== null;
-  // A server that ignores the schema may give no `doesTask`, which is not the learner's fault.
-  if (!checked || doesTask === false || isInAnotherLanguage) return 'missed';
+  if (!doesTask || isInAnotherLanguage) return 'missed';
   return corrections.length === 0 ? 'right' : 'almost';
 }
 

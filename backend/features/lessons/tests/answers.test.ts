@@ -85,12 +85,23 @@ test('any answer that does the job passes, and its feedback streams', async () =
   expect(await socket.next('tutor.delta')).toMatchObject({ clientId: 'one', offset: 0 });
 });
 
-test('an answer is not failed by a model that gives only a reply and corrections', async () => {
-  const lesson = await buildPaidLesson(server);
-  server.tutor.script({ output: { corrections: [], reply: '¡Mucho gusto!' } });
+test.each([undefined, 'maybe'])(
+  'with the verdict %s an answer is unchecked and not passed, and keeps its cards',
+  async (doesTask) => {
+    const lesson = await buildPaidLesson(server);
+    const card = { original: 'Soy frío', corrected: 'Tengo frío', reason: 'Use tener.' };
+    server.tutor.script({ output: { reply: 'Vaya.', doesTask, corrections: [card] } });
+    const step = await lesson.answer('Soy frío');
 
-  expect((await lesson.answer('Buenas, me llamo Ana.')).verdict).toBe('right');
-});
+    expect(step).toMatchObject({
+      verdict: 'missed',
+      learnerLine: { checked: false, corrections: [card] },
+    });
+    expect(step.target).toBeUndefined();
+    await lesson.reveal(0);
+    expect((await lesson.next(0)).currentStep).toBe(1);
+  }
+);
 
 test.each([
   ['is beside the point', 'Tengo frío.', {}],

@@ -31,6 +31,10 @@ export interface TurnRequest {
   signal?: AbortSignal;
 }
 
+export function claimNameOf(learnerId: string, sessionId: string, clientId: string): string {
+  return `turn:${learnerId}:${sessionId}:${clientId}`;
+}
+
 export function toTurn({ learnerLine, tutorLine }: SavedTurn): Turn {
   const { corrections, checked, howToSay } = learnerLine;
   return {
@@ -40,6 +44,12 @@ export function toTurn({ learnerLine, tutorLine }: SavedTurn): Turn {
     howToSay,
     messages: [learnerLine, tutorLine],
   };
+}
+
+/** A server that ignores the schema may give no verdict on the task, which then is not checked. */
+export function uncheckedIfUnjudged(answer: TutorTurn, { task }: TurnRequest): TutorTurn {
+  const isJudged = answer.doesTask !== undefined || answer.howToSay !== null;
+  return task === undefined || isJudged ? answer : { ...answer, checked: false };
 }
 
 export function replaces(request: TurnRequest, earlier: SavedTurn, turnCount: number): boolean {

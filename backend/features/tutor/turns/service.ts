@@ -13,7 +13,14 @@ import { contextOf } from '../sessions/rules';
 import { requireOpen, requireSession } from '../sessions/service';
 import { recentLines } from '../transcripts/service';
 import { findSentTurn, type SavedTurn } from '../transcripts/store';
-import { MAX_TURNS_PER_SESSION, replaces, toTurn, type TurnRequest } from './rules';
+import {
+  claimNameOf,
+  MAX_TURNS_PER_SESSION,
+  replaces,
+  toTurn,
+  uncheckedIfUnjudged,
+  type TurnRequest,
+} from './rules';
 import { saveTurn, type TurnInProgress } from './saving';
 
 /**
@@ -26,7 +33,7 @@ export function takeTurn(
   request: TurnRequest
 ): Promise<Turn> {
   const { sessionId, clientId, signal } = request;
-  const name = `turn:${learner.id}:${sessionId}:${clientId}`;
+  const name = claimNameOf(learner.id, sessionId, clientId);
 
   return withClaim(platform, { name, signal }, async () => {
     const session = await requireSession(platform, learner.id, sessionId);
@@ -91,7 +98,7 @@ async function askWren(platform: Platform, turn: TurnInProgress): Promise<TutorT
   });
   const answer = await refusingModelErrors(platform, asking, signal);
   await confirmedOrAborted(request);
-  return answer;
+  return uncheckedIfUnjudged(answer, request);
 }
 
 async function confirmedOrAborted({ confirmed, signal }: TurnRequest): Promise<void> {

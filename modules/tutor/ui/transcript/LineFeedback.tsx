@@ -17,7 +17,7 @@ export function LineFeedback({ line, lang, onConsult }: LineFeedbackProps) {
   const { t } = useTranslation('tutor');
   return (
     <>
-      {!line.checked && (
+      {!line.checked && line.corrections.length === 0 && (
         <View style={styles.unchecked}>
           <Tag tone="warning" icon="help-circle-outline" label={t('feedback.notChecked')} />
         </View>
