@@ -1,5 +1,4 @@
 export { useWaitingCount } from './data/friends';
-export { useUnsentCount } from './data/outbox';
 export { useBefriending } from './data/useBefriending';
 export { DirectChatScreen } from './ui/chat/DirectChatScreen';
 export { FriendsProvider } from './ui/FriendsProvider';

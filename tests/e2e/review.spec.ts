@@ -143,6 +143,26 @@ test('a dismissed card stays up until Next, and a missed one returns tomorrow', 
   expect(new Date(cards[0].dueAt) - server.clock.now()).toBeLessThanOrEqual(DAY_MS);
 });
 
+test('sign-out warns of a result until it is sent', async ({ page, server, learner }) => {
+  await makeMistakes(learner, 'Yo soy cansado');
+  await server.advance(DAY_MS);
+  await page.route(/review\.record/, (route) => route.abort());
+  await page.goto('/review');
+  await answer(page, 'Estoy cansado');
+  await expect(heading(page, 'That is right')).toBeVisible();
+
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('1 Review result has not been sent');
+  await expectAccessible(page);
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.reload();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Your progress stays in your account');
+  expect(await cardsOf(learner)).toMatchObject([{ round: 1 }]);
+});
+
 test('Home asks for the due cards in the same request as the rest', async ({ page }) => {
   const request = page.waitForRequest(/home\.summary/);
   await page.goto('/');

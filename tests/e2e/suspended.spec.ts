@@ -22,5 +22,6 @@ test('a suspended learner sees the status and nothing else, and can sign out', a
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/welcome');
 });

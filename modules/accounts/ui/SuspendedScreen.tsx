@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -11,12 +12,15 @@ import { Text } from '@/components/Text';
 import { space } from '@/config/theme';
 import { useProfile } from '@/hooks/useProfile';
 import { api } from '@/state/server';
-import { setProfile, signOut } from '@/state/session';
+import { setProfile } from '@/state/session';
+
+import { SignOutDialog } from './SignOutDialog';
 
 export function SuspendedScreen() {
   const { t } = useTranslation(['accounts', 'common']);
   const { email, suspensionReason } = useProfile();
   const check = useMutation({ mutationFn: () => api.profile.get.query(), onSuccess: setProfile });
+  const [isLeaving, setLeaving] = useState(false);
 
   return (
     <LoneScreen
@@ -32,7 +36,7 @@ export function SuspendedScreen() {
             busy={check.isPending}
             onPress={check.mutate}
           />
-          <Button label={t('signOut.action')} onPress={signOut} />
+          <Button label={t('signOut.action')} onPress={() => setLeaving(true)} />
         </>
       }
     >
@@ -51,6 +55,7 @@ export function SuspendedScreen() {
           </Card>
         )}
       </EmptyState>
+      <SignOutDialog isOpen={isLeaving} onCancel={() => setLeaving(false)} />
     </LoneScreen>
   );
 }

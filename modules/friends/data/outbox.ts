@@ -1,9 +1,6 @@
-import { storedValue, useStoredValue } from '@/state/accountStorage';
+import { storedValue } from '@/state/accountStorage';
+import { SEND_QUEUES } from '@/state/sendQueues';
 
 import { createOutbox, queueSchema } from '../logic/outbox';
 
-export const outbox = createOutbox(storedValue('friends.outbox', queueSchema, []));
-
-export function useUnsentCount(): number {
-  return useStoredValue(outbox).length;
-}
+export const outbox = createOutbox(storedValue(SEND_QUEUES.messages, queueSchema, []));

@@ -10,13 +10,14 @@ import { usePorts } from '@/lib/ports';
 import { RESULTS_PER_CALL, resultSchema, type ReviewResult } from '@/schemas/review';
 import { storedValue, useStoredValue } from '@/state/accountStorage';
 import { onBackOnline } from '@/state/connectivity';
+import { SEND_QUEUES } from '@/state/sendQueues';
 import { api, queryClient, trpc } from '@/state/server';
 
 import { rereadDue } from './rereadDue';
 
 const RETRY_AFTER_MS = 30 * SECOND_MS;
 
-export const unsentResults = storedValue('review.results', z.array(resultSchema), []);
+export const unsentResults = storedValue(SEND_QUEUES.reviewResults, z.array(resultSchema), []);
 
 /** Every result goes through the queue, so that being offline is no special case. */
 export function useQueueResult(): (result: ReviewResult) => void {

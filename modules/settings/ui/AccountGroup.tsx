@@ -8,7 +8,6 @@ import { ListRow } from '@/components/ListRow';
 import { showToast } from '@/components/Toast';
 import { useErrorText } from '@/hooks/useErrorText';
 import { SignOutDialog } from '@/modules/accounts';
-import { useUnsentCount } from '@/modules/friends';
 
 import { exportMyData } from '../data/leaving';
 
@@ -51,7 +50,6 @@ export function ExportRow() {
 
 function SignOutRow() {
   const { t } = useTranslation('accounts');
-  const unsentMessages = useUnsentCount();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -61,11 +59,7 @@ function SignOutRow() {
         title={t('signOut.action')}
         onPress={() => setAsking(true)}
       />
-      <SignOutDialog
-        isOpen={isAsking}
-        unsentMessages={unsentMessages}
-        onCancel={() => setAsking(false)}
-      />
+      <SignOutDialog isOpen={isAsking} onCancel={() => setAsking(false)} />
     </>
   );
 }
