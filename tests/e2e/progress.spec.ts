@@ -41,3 +41,31 @@ test('a badge is celebrated once, also one that was earned while the app was clo
   await expect(page.getByText('New badge')).toBeHidden();
   await expect.poll(() => learner.api.progress.newBadges.query()).toEqual([]);
 });
+
+test('a badge lets touches through, and goes at once when dismissed', async ({
+  page,
+  server,
+  learner,
+}) => {
+  // The banner's own 4 seconds never end, so only the button can take it away.
+  await page.addInitScript(() => {
+    const setTimer = window.setTimeout;
+    window.setTimeout = (task, ms, ...rest) => (ms === 4000 ? 0 : setTimer(task, ms, ...rest));
+  });
+  await addToTallies(server.platform, learner.id, { lessons: 1 });
+  await page.goto('/history');
+  const news = page.getByText('New badge: Step by step');
+  await expect(news).toBeVisible();
+  await expectAccessible(page);
+
+  const takesTouches = await news.evaluate((text) => {
+    const { x, y, width, height } = text.getBoundingClientRect();
+    const touched = document.elementFromPoint(x + width / 2, y + height / 2);
+    return text.closest('[aria-live]').contains(touched);
+  });
+  expect(takesTouches).toBe(false);
+
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(news).toBeHidden();
+  await expect.poll(() => learner.api.progress.newBadges.query()).toEqual([]);
+});

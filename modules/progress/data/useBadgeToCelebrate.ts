@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { SECOND_MS } from '@/domain/durations';
 import { usePorts } from '@/lib/ports';
@@ -9,7 +9,7 @@ import { queryClient, trpc } from '@/state/server';
 const SHOWN_FOR_MS = 4 * SECOND_MS;
 
 /** Each new badge in turn, for a few seconds. One earned while the app was closed waits for it. */
-export function useBadgeToCelebrate(): BadgeCode | undefined {
+export function useBadgeToCelebrate(): { code: BadgeCode | undefined; dismiss: () => void } {
   const { clock } = usePorts();
   const [shown, setShown] = useState<BadgeCode[]>([]);
   const { data: waiting } = useQuery(trpc.progress.newBadges.queryOptions());
@@ -20,13 +20,15 @@ export function useBadgeToCelebrate(): BadgeCode | undefined {
   );
   const code = waiting?.find((candidate) => !shown.includes(candidate));
 
-  useEffect(() => {
+  const dismiss = useCallback(() => {
     if (!code) return;
-    return clock.after(SHOWN_FOR_MS, () => {
-      setShown((before) => [...before, code]);
-      markCelebrated({ code });
-    });
-  }, [clock, code, markCelebrated]);
+    setShown((before) => [...before, code]);
+    markCelebrated({ code });
+  }, [code, markCelebrated]);
 
-  return code;
+  useEffect(() => {
+    if (code) return clock.after(SHOWN_FOR_MS, dismiss);
+  }, [clock, code, dismiss]);
+
+  return { code, dismiss };
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Motion } from '@/components/Motion';
 import { Text } from '@/components/Text';
 import { BELOW_HEADER } from '@/components/Toast';
@@ -14,20 +15,20 @@ import type { BadgeCode } from '@/schemas/progress';
 import { useBadgeToCelebrate } from '../data/useBadgeToCelebrate';
 import { BadgeMedal } from './BadgeMedal';
 
-/** Badges come in mid-conversation, so this takes no focus and touches pass through it. */
+/** Badges come in mid-conversation, so this takes no focus, and only its button takes touches. */
 export function BadgeCelebration() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const code = useBadgeToCelebrate();
+  const { code, dismiss } = useBadgeToCelebrate();
 
   return (
     <View aria-live="polite" style={[styles.host, { top: insets.top + BELOW_HEADER }]}>
-      {code && <Banner key={code} code={code} />}
+      {code && <Banner key={code} code={code} onDismiss={dismiss} />}
     </View>
   );
 }
 
-function Banner({ code }: { code: BadgeCode }) {
+function Banner({ code, onDismiss }: { code: BadgeCode; onDismiss: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation('progress');
   const news = t('badges.new', { title: t(`badges.${code}.title`) });
@@ -35,7 +36,7 @@ function Banner({ code }: { code: BadgeCode }) {
 
   return (
     <Motion effect="dropIn" style={styles.banner}>
-      <Motion effect="popIn" delayMs={150}>
+      <Motion effect="popIn" delayMs={150} style={styles.medal}>
         <BadgeMedal code={code} />
         <Motion effect="pulse" style={styles.sparkles}>
           <Icon name="sparkles" tone="warning" />
@@ -49,12 +50,13 @@ function Banner({ code }: { code: BadgeCode }) {
           {t(`badges.${code}.rule`)}
         </Text>
       </View>
+      <IconButton icon="close-outline" label={t('badges.dismiss')} onPress={onDismiss} />
     </Motion>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  host: { ...column, position: 'absolute', paddingHorizontal: space.md, pointerEvents: 'none' },
+  host: { ...column, position: 'absolute', paddingHorizontal: space.md, pointerEvents: 'box-none' },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -65,7 +67,9 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
   },
+  medal: { pointerEvents: 'none' },
   sparkles: { position: 'absolute', top: -space.sm, right: -space.sm },
-  words: { flex: 1 },
+  words: { flex: 1, pointerEvents: 'none' },
 }));
