@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import type { Cancel } from '@/domain/clock';
 
-type Connectivity = 'online' | 'slow' | 'offline';
+type Connectivity = 'online' | 'slow' | 'failing' | 'offline';
 
 const useEvidence = create(() => ({ isReachable: true, isSlow: false, isFailing: false }));
 
@@ -29,6 +29,7 @@ export function onBackOnline(listener: () => void): Cancel {
 export function useConnectivity(): Connectivity {
   return useEvidence(({ isReachable, isSlow, isFailing }) => {
     if (!isReachable) return 'offline';
-    return isSlow || isFailing ? 'slow' : 'online';
+    if (isFailing) return 'failing';
+    return isSlow ? 'slow' : 'online';
   });
 }

@@ -8,7 +8,11 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 import { useConnectivity } from '@/state/connectivity';
 
-const ICONS = { offline: 'cloud-offline-outline', slow: 'hourglass-outline' } as const;
+const ICONS = {
+  offline: 'cloud-offline-outline',
+  slow: 'hourglass-outline',
+  failing: 'alert-circle-outline',
+} as const;
 
 /** Floats in a band of its own above the screen, so that it can cover no control. */
 export function ConnectionNotice() {
