@@ -49,5 +49,5 @@ export function useDictation(lang: LangCode, onWords: (text: string) => void) {
     turnOff();
   }
 
-  return { ...listening, toggle: () => void (isOn ? finish() : start()) };
+  return { ...listening, turnOff, toggle: () => void (isOn ? finish() : start()) };
 }

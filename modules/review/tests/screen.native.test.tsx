@@ -6,7 +6,7 @@ import { createCallAudioStandIn } from '@/dev/stand-ins/callAudio';
 import { createRecogniserStandIn } from '@/dev/stand-ins/recogniser';
 import { createSpeakerStandIn } from '@/dev/stand-ins/speaker';
 import { DAY_MS, SECOND_MS } from '@/domain/durations';
-import { phoneForFile, press } from '@/tests/native/support/phone';
+import { phoneForFile, press, type } from '@/tests/native/support/phone';
 import { clientOf } from '@/tests/support/client';
 
 const phone = phoneForFile();
@@ -60,4 +60,27 @@ test('a screen that covers Review ends listening, and a miss counts without Next
     const { items, upcoming } = await api.review.due.query();
     expect([...items, ...upcoming]).toMatchObject([{ round: 1 }]);
   });
+});
+
+test('speech follows what was typed, replaces only earlier speech, and ends at a key', async () => {
+  const { recogniser } = await openDueCard();
+  const field = () => screen.getAllByLabelText('Say or type it right')[0];
+  async function say(words) {
+    await press('Say it');
+    await waitFor(() => expect(recogniser.isListening()).toBe(true));
+    act(() => recogniser.hear(words));
+  }
+
+  await type('Say or type it right', 'Estoy');
+  await say('casado');
+  expect(field()).toHaveDisplayValue('Estoy casado');
+
+  await press('Done speaking');
+  await say('pasado');
+  expect(field()).toHaveDisplayValue('Estoy pasado');
+
+  await type('Say or type it right', 'Estoy ');
+  expect(recogniser.isListening()).toBe(false);
+  await say('cansado');
+  expect(await screen.findByText('This card comes back in 3 days.')).toBeOnTheScreen();
 });

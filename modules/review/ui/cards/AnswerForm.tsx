@@ -13,11 +13,10 @@ import type { LangCode } from '@/domain/languages';
 import { countCharacters, tidyText } from '@/domain/text';
 import type { ListeningProblem } from '@/lib/speech/dictation';
 import type { ReviewCard } from '@/schemas/review';
-import type { InputMode } from '@/schemas/tutor';
 
 import { useDictation } from '../../data/useDictation';
 import type { Verdict } from '../../data/useSitting';
-import { isRightAnswer } from '../../logic/checkAnswer';
+import { isRightDraft, textOf, type AnswerDraft } from '../../logic/answerDraft';
 
 // Marking the differences of a pasted book would freeze the screen.
 const SPARE_CHARACTERS = 200;
@@ -29,23 +28,28 @@ interface AnswerFormProps {
 
 export function AnswerForm({ card, onVerdict }: AnswerFormProps) {
   const { t } = useTranslation('review');
-  const [draft, setDraft] = useState<{ text: string; mode: InputMode }>({
-    text: '',
-    mode: 'typed',
-  });
-  const answer = tidyText(draft.text);
+  const [draft, setDraft] = useState<AnswerDraft>({ typed: '', spoken: '' });
+  const text = textOf(draft, card.lang);
+  const answer = tidyText(text);
   const isTooLong = countCharacters(answer) > countCharacters(card.corrected) + SPARE_CHARACTERS;
   const canCheck = answer !== '' && !isTooLong;
 
-  const microphone = useDictation(card.lang, (text) => {
-    setDraft({ text, mode: 'spoken' });
-    if (isRightAnswer(text, 'spoken', card)) onVerdict({ kind: 'right' });
+  const microphone = useDictation(card.lang, (spoken) => {
+    const heard = { ...draft, spoken };
+    setDraft(heard);
+    if (isRightDraft(heard, card)) onVerdict({ kind: 'right' });
   });
   const isListening = microphone.status === 'on';
 
+  function edit(typed: string): void {
+    // The field's spoken words are part of `typed` now, and the microphone would repeat them.
+    if (isListening) microphone.turnOff();
+    setDraft({ typed, spoken: '' });
+  }
+
   function check(): void {
     if (!canCheck) return;
-    const isRight = isRightAnswer(answer, draft.mode, card);
+    const isRight = isRightDraft(draft, card);
     onVerdict(isRight ? { kind: 'right' } : { kind: 'different', answer });
   }
 
@@ -55,8 +59,8 @@ export function AnswerForm({ card, onVerdict }: AnswerFormProps) {
         multiline
         label={t('question.answer')}
         lang={card.lang}
-        value={draft.text}
-        onChangeText={(text) => setDraft({ text, mode: 'typed' })}
+        value={text}
+        onChangeText={edit}
         error={isTooLong ? t('question.tooLong') : undefined}
         // The keyboard must not mend the mistake for the learner.
         autoCapitalize="none"
