@@ -1,3 +1,5 @@
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+
 import type { Platform } from '@/backend/platform';
 import { notify } from '@/backend/realtime';
 import type { Profile } from '@/schemas/accounts';
@@ -31,6 +33,12 @@ export async function todayOf({ db, clock }: Platform, { id, timezone }: Profile
 export async function summariseToday(platform: Platform, learner: Profile): Promise<TodaySummary> {
   const { practice, streak } = await todayOf(platform, learner);
   return { streak, todaySeconds: secondsOf(practice) };
+}
+
+export function msUntilMidnight({ clock }: Platform, { timezone }: Profile): number {
+  const now = clock.now();
+  const tomorrow = daysAfter(dateAt(now, timezone), 1);
+  return differenceInMilliseconds(startOf(tomorrow, timezone), now);
 }
 
 function asDays({ id, timezone }: Profile, done: PracticeDone, endedAt: Date) {

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/domain/durations';
 import { buy } from '@/tests/support/credits';
 import { serverForFile } from '@/tests/support/serverForFile';
 
@@ -26,6 +27,13 @@ test("Home has the streak, today's time and the balance, and hears of practice",
     balance: { voiceSeconds: 900, messages: 60 },
   });
   await socket.close();
+});
+
+test("the time until midnight is the learner's own, also on a day of 23 hours", async () => {
+  const ana = await travellerIn(server, 'Europe/Berlin');
+
+  expect(ana.msUntilMidnightAt('2027-03-27T22:00Z')).toBe(HOUR_MS);
+  expect(ana.msUntilMidnightAt('2027-03-27T23:00Z')).toBe(23 * HOUR_MS);
 });
 
 test('Progress has all hours to one decimal, eight weeks from Monday, and what today needs', async () => {

@@ -1,7 +1,7 @@
 import { changeProfile } from '@/backend/features/accounts';
 import { createStoppedClock } from '@/dev/stand-ins/clock';
 
-import { recordPractice, summariseToday } from '../days/service';
+import { msUntilMidnight, recordPractice, summariseToday } from '../days/service';
 import { findDays } from '../days/store';
 import { summariseProgress } from '../summary';
 
@@ -23,6 +23,7 @@ export async function travellerIn(server, firstZone) {
     },
     streakAt: async (moment) => (await summariseToday(at(moment), profile)).streak,
     summaryAt: (moment) => summariseProgress(at(moment), profile),
+    msUntilMidnightAt: (moment) => msUntilMidnight(at(moment), profile),
     days: () => findDays(server.platform.db, profile.id),
   };
 }
