@@ -28,3 +28,5 @@ export const verifyCodeSchema = z.object({
 export type VerifyCode = z.infer<typeof verifyCodeSchema>;
 
 export const googleSignInSchema = z.object({ idToken: z.string().max(8192) });
+
+export const revocationSchema = z.object({ tokenDigest: z.string().regex(/^[0-9a-f]{64}$/) });

@@ -1,8 +1,9 @@
 import type { Profile, SignedIn } from '@/schemas/accounts';
 
 import { openAccountStorage } from './accountStorage';
-import { http, queryClient, trpc } from './server';
-import { setSession, useSession } from './sessionStore';
+import { endLogin } from './endedLogins';
+import { queryClient, trpc } from './server';
+import { setSession, tokenOf, useSession } from './sessionStore';
 
 export { useSession };
 
@@ -13,8 +14,8 @@ export async function signIn(signedIn: SignedIn): Promise<void> {
 
 /** The device forgets the account at once, whether or not the server can be told. */
 export function signOut(): void {
-  // Offline, the token is left to expire: no copy of it remains.
-  http('POST', '/auth/sign-out').catch(() => {});
+  const token = tokenOf(useSession.getState());
+  if (token) endLogin(token).catch(() => {});
   setSession({ status: 'signedOut' });
 }
 

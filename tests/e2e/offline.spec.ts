@@ -69,7 +69,7 @@ test('a read that the server fails shows what is saved, says so, and is tried ag
   await rename('practice_days', 'out_of_reach');
   await page.reload();
 
-  await expect(page.getByText('Showing what’s saved')).toBeVisible();
+  await expect(page.getByText('Saywren has a problem. Showing what’s saved')).toBeVisible();
   await expect(balanceOf(page, 60)).toBeVisible();
 
   await rename('out_of_reach', 'practice_days');
@@ -107,6 +107,27 @@ test('a sign-out that the server never hears of still reaches the other tab', as
   await expect(page).toHaveURL('/welcome');
 });
 
+test('a sign-out made offline ends the login once the server is back', async ({
+  page,
+  link,
+  learner,
+}) => {
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  await page.goto('/settings');
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
+  link.cut();
+  await signOut(page);
+  await expect.poll(stored).toContain('saywren.endedLogin');
+  expect(await stored()).not.toContain(learner.token);
+
+  link.restore();
+  await page.reload();
+
+  await expect(page).toHaveURL('/welcome');
+  await expect.poll(stored).not.toContain('saywren.');
+  await expect(learner.api.profile.get.query()).rejects.toThrow();
+});
+
 test('after sign-out, the next account sees nothing of the last', async ({
   page,
   server,
@@ -120,7 +141,7 @@ test('after sign-out, the next account sees nothing of the last', async ({
 
   await signOut(page);
   await expect(page).toHaveURL('/welcome');
-  expect(await stored()).not.toContain('saywren.');
+  await expect.poll(stored).not.toContain('saywren.');
   await expect(() => expect(learner.api.profile.get.query()).rejects.toThrow()).toPass();
 
   await signInByCode(page, server, (await server.addLearner({ displayName: 'Ben' })).email);

@@ -7,13 +7,18 @@ import { notFound } from '@/backend/platform';
 import { requireOnboarded } from '@/backend/platform/access';
 import { AVATAR_MAX_BYTES, type Profile } from '@/schemas/accounts';
 import { idSchema } from '@/schemas/common';
-import { googleSignInSchema, startSignInSchema, verifyCodeSchema } from '@/schemas/signIn';
+import {
+  googleSignInSchema,
+  revocationSchema,
+  startSignInSchema,
+  verifyCodeSchema,
+} from '@/schemas/signIn';
 
 import { replaceAvatar } from './avatars/service';
 import { findAvatarImage } from './avatars/store';
 import { redeemCode, sendCode } from './codes/service';
 import { emailVerifiedByGoogle } from './logins/google';
-import { closeLogin, loginOfRequest, openLogin } from './logins/service';
+import { closeLogin, loginOfRequest, openLogin, revokeLogin } from './logins/service';
 
 const learnersOnly = createMiddleware<HttpEnv & { Variables: { learner: Profile } }>(
   async (c, next) => {
@@ -47,6 +52,12 @@ accountRoutes.post('/auth/google', async (c) => {
 accountRoutes.post('/auth/sign-out', async (c) => {
   const login = await loginOfRequest(c.get('platform'), c.req);
   if (login) await closeLogin(c.get('platform'), login);
+  return c.json({ signedOut: true });
+});
+
+accountRoutes.post('/auth/revoke', async (c) => {
+  const { tokenDigest } = await readBody(c, revocationSchema);
+  await revokeLogin(c.get('platform'), tokenDigest);
   return c.json({ signedOut: true });
 });
 

@@ -9,6 +9,7 @@ import { setSession, tokenOf, useSession } from '@/state/sessionStore';
 import { watchConnectivity } from './connectivityWatch';
 import { keepOfflineCache } from './offlineCache';
 import { keepProfileFresh } from './profileSync';
+import { keepRevokingEndedLogins } from './revocation';
 import {
   forgetSavedSession,
   onAccountChangedInOtherTab,
@@ -63,6 +64,7 @@ export function runSession(ports: Ports): Cancel {
   return cancelAll(
     () => endAccount?.(),
     stopFollowing,
+    keepRevokingEndedLogins(ports),
     onAccountChangedInOtherTab(() => location.reload())
   );
 }

@@ -2,11 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import WebSocket from 'ws';
 
 import { createStoppedClock } from '@/dev/stand-ins/clock';
+import { MINUTE_MS } from '@/domain/durations';
 import { createRealtime } from '@/lib/realtime';
 import { eventually } from '@/tests/support/eventually';
 import { serverForFile } from '@/tests/support/serverForFile';
 
 jest.mock('react-native', () => ({ AppState: { addEventListener: () => ({ remove() {} }) } }));
+jest.mock('expo-crypto', () => ({
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (...args) => jest.requireActual('node:crypto').hash(...args),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
@@ -15,6 +20,7 @@ const server = serverForFile();
 const clock = createStoppedClock();
 let app;
 let stopApp;
+let ana;
 
 // The app reads the server's address as it loads, so it is loaded once the server is up.
 beforeAll(() => {
@@ -28,22 +34,28 @@ beforeAll(() => {
   };
 });
 
-beforeEach(async () => {
+async function launchSignedOut() {
   const openSocket = () => new WebSocket(`${server.url}/ws`);
   const realtime = createRealtime({ clock, openSocket });
   const network = { onChange: () => () => {} };
-  await AsyncStorage.clear();
   stopApp = app.runSession({ clock, realtime, network, tokenStore: app.tokenStore });
 
   await eventually(() => app.useSession.getState().status === 'signedOut');
-  await signInAs('Ana');
+  return realtime;
+}
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  const realtime = await launchSignedOut();
+  ana = await signInAs('Ana');
   await eventually(() => realtime.status() === 'ready');
 });
 afterEach(() => stopApp());
 
 async function signInAs(displayName) {
-  const { token, profile } = await server.addLearner({ displayName });
-  await app.signIn({ token, profile });
+  const learner = await server.addLearner({ displayName });
+  await app.signIn({ token: learner.token, profile: learner.profile });
+  return learner;
 }
 
 /** Makes a call whose answer is put in the cache, and holds that answer on its way back. */
@@ -84,5 +96,46 @@ describe('an answer to the last account never reaches the next', () => {
     await finishCall();
 
     expect(app.queryClient.getQueryData(['late'])).toBeUndefined();
+  });
+});
+
+describe('a login that was signed out offline', () => {
+  const stored = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+  async function isRevoked({ headers }) {
+    const { status } = await fetch(`${server.url}/trpc/profile.get`, { headers });
+    return status === 401;
+  }
+
+  beforeEach(async () => {
+    await eventually(() => app.queryClient.isFetching() === 0);
+    const offline = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('No network'));
+    app.signOut();
+    await new Promise(setImmediate);
+    offline.mockRestore();
+  });
+
+  test('leaves no token on the device, and nothing once it is revoked', async () => {
+    expect(await stored()).not.toContain(ana.token);
+
+    await clock.advance(MINUTE_MS);
+
+    expect(await isRevoked(ana)).toBe(true);
+    expect(await stored()).toBe('[]');
+  });
+
+  test('is revoked at the next launch', async () => {
+    stopApp();
+    await launchSignedOut();
+
+    await eventually(() => isRevoked(ana));
+  });
+
+  test('is revoked when the next account reaches the server, which stays signed in', async () => {
+    const ben = await signInAs('Ben');
+
+    await eventually(() => isRevoked(ana));
+    expect((await app.api.profile.get.query()).id).toBe(ben.id);
   });
 });

@@ -31,6 +31,10 @@ export const rows = [
     ...forEveryone('accounts:refusals.googleNotValid'),
   }),
   route('POST', '/auth/sign-out', forEveryone(ALLOWED)),
+  route('POST', '/auth/revoke', {
+    input: () => json({ tokenDigest: '0'.repeat(64) }),
+    ...forEveryone(ALLOWED),
+  }),
   route('PUT', '/avatar', {
     input: async () => ({ body: await picture() }),
     stranger: ALLOWED,

@@ -73,6 +73,14 @@ export async function closeLogin(platform: Platform, login: store.Login): Promis
   });
 }
 
+/** For a device that signed out while offline, and kept only its token's SHA-256, in hex. */
+export async function revokeLogin(platform: Platform, tokenDigest: string): Promise<void> {
+  const { db, clock } = platform;
+  const tokenHash = Buffer.from(tokenDigest, 'hex').toString('base64url');
+  const login = await store.findLoginUsedAfter(db, tokenHash, expiryCutoff(clock.now()));
+  if (login) await closeLogin(platform, login);
+}
+
 export async function closeAllLogins(platform: Platform, learnerId: string): Promise<void> {
   await store.deleteLoginsOf(platform.db, learnerId);
   learnerTopic.publish(platform, learnerId, { kind: 'close', code: CloseCode.signedOut });

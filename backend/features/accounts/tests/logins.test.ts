@@ -1,6 +1,8 @@
+import { hash } from 'node:crypto';
+
 import { DAY_MS } from '@/domain/durations';
 import { CloseCode } from '@/schemas/socket';
-import { refusal } from '@/tests/support/client';
+import { clientOf, refusal } from '@/tests/support/client';
 import { PROFILE_FORM } from '@/tests/support/server';
 import { serverForFile } from '@/tests/support/serverForFile';
 import { openSocket } from '@/tests/support/socket';
@@ -20,6 +22,24 @@ test('signing out ends that device at once, and no other', async () => {
   expect(await phoneSocket.closed).toBe(CloseCode.signedOut);
   await expect(phone.api.profile.get.query()).rejects.toMatchObject(SIGNED_OUT);
   await tabletSocket.roundTrip();
+  expect((await tablet.api.profile.get.query()).id).toBe(phone.id);
+});
+
+test("a token's digest ends that login and no other, and does not sign in", async () => {
+  const phone = await server.addLearner();
+  const tablet = await server.signIn(phone.email);
+  const phoneSocket = await phone.connect();
+  const digest = hash('sha256', phone.token);
+  const revoke = (tokenDigest) => clientOf(server.url).post('/auth/revoke', { tokenDigest });
+
+  const { api } = clientOf(server.url, digest);
+  await expect(api.profile.get.query()).rejects.toMatchObject(SIGNED_OUT);
+  expect((await revoke('not a digest')).status).toBe(400);
+  expect((await revoke(digest)).status).toBe(200);
+  expect((await revoke(digest)).status).toBe(200);
+
+  expect(await phoneSocket.closed).toBe(CloseCode.signedOut);
+  await expect(phone.api.profile.get.query()).rejects.toMatchObject(SIGNED_OUT);
   expect((await tablet.api.profile.get.query()).id).toBe(phone.id);
 });
 
