@@ -21,6 +21,9 @@ const SAID_TEXT_MAX = 600;
 const spokenWordsSchema = z.object({ turnId: clientIdSchema, text: learnerTextSchema });
 export type SpokenWords = z.infer<typeof spokenWordsSchema>;
 
+const lastWordsSchema = inSessionSchema.extend(spokenWordsSchema.shape);
+export type LastWords = z.infer<typeof lastWordsSchema>;
+
 const lineSchema = z.object({
   text: typedText({ min: 1, max: SAID_TEXT_MAX, reason: 'voice:refusals.lineLength' }),
   lang: langSchema,
@@ -40,6 +43,8 @@ export const voiceClientEvents = [
   // The learner may have finished. The server works ahead, and tells nothing until the turn comes.
   spokenWordsSchema.extend({ type: z.literal('voice.draft') }),
   spokenWordsSchema.extend({ type: z.literal('voice.turn'), clientId: clientIdSchema }),
+  // The call is over or about to be, and these words may not have reached its transcript.
+  lastWordsSchema.extend({ type: z.literal('voice.keep') }),
   lineSchema.extend({ type: z.literal('speech.say'), clientId: clientIdSchema }),
   z.object({ type: z.literal('speech.stop') }),
 ] as const;
@@ -53,6 +58,7 @@ export type VoiceServerEvent =
   | { type: 'credits.low'; remainingSeconds: number }
   | { type: 'voice.answered'; clientId: string; turn: Turn }
   | { type: 'voice.unanswered'; clientId: string; refusal: RefusalBody }
+  | { type: 'voice.kept'; sessionId: string }
   | { type: 'voice.ended'; sessionId: string; reason: CallEnding }
   // The frames that follow, up to the next speech event, are this sentence's sound.
   | { type: 'speech.sentence'; clientId: string; text: string }

@@ -20,12 +20,13 @@ export function hintsFor(platform: Platform, learner: Profile, sessionId: string
   return withClaim(platform, { name: `hints:${learner.id}:${sessionId}` }, async () => {
     const session = await requireOpenSession(platform, learner.id, sessionId);
     const history = await recentLines(platform, session);
-    const lineId = history.at(-1)?.id;
+    const lineId = history.findLast(({ role }) => role === 'tutor')?.id;
     if (!lineId) throw notFound();
     if (session.latestHints?.lineId === lineId) return session.latestHints.hints;
 
     await spendAllowance(platform, HINTS, learner.id);
-    if (session.messageCount === 0) await spendAllowance(platform, OPENER_HINTS, learner.id);
+    const isOpener = lineId === session.id;
+    if (isOpener) await spendAllowance(platform, OPENER_HINTS, learner.id);
 
     const context = contextOf(learner, session, session.kind === 'voice' ? 'spoken' : 'typed');
     const asking = askForHints(platform.tutorModel, { learner: context, history });

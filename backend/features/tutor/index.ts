@@ -46,3 +46,4 @@ export { dismissCorrections, readTranscript } from './transcripts/service';
 export { findTurnsBegunBy } from './transcripts/store';
 export { streamTo } from './turns/deltas';
 export { takeTurn } from './turns/service';
+export { keepUnanswered } from './turns/unanswered';

@@ -25,6 +25,7 @@ export function voiceSocket(platform: Platform): SocketHandlers {
       'voice.stop': onDevice((device) => device.hangUp()),
       'voice.draft': onDevice((device, words) => device.requireCall().draft(words)),
       'voice.turn': onDevice((device, turn) => device.requireCall().answer(turn, turn.clientId)),
+      'voice.keep': onDevice((device, words) => device.keep(words)),
       'speech.say': onDevice((device, line) => device.say(line, line.clientId)),
       'speech.stop': onDevice((device) => device.hush()),
     },

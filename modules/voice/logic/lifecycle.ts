@@ -10,6 +10,7 @@ import type { Transcript } from '@/schemas/tutor';
 import { CALL_REJOIN_MS, type CallEnding } from '@/schemas/voice';
 
 import { createConversation, type Conversation } from './conversation';
+import { keepUnsavedWords } from './lastWords';
 import { createPhases } from './phases';
 import { checkReadiness } from './readiness';
 import { followServer } from './serverLink';
@@ -32,6 +33,7 @@ export function createLifecycle(ports: CallPorts, store: CallStore, setUp: CallS
   const isAccepted = () => store.getState().session !== null;
   let session: CallSession | undefined;
   let conversation: Conversation | undefined;
+  let hasKeptWords = false;
 
   function prepare(): void {
     phases.enterFor({ status: 'preparing' }, async (isCurrent) => {
@@ -108,13 +110,21 @@ export function createLifecycle(ports: CallPorts, store: CallStore, setUp: CallS
     if (session) realtime.send({ type: 'voice.pause' });
   }
 
+  function keepWordsOnce(): void {
+    if (!hasKeptWords) keepUnsavedWords(realtime, store.getState());
+    hasKeptWords = true;
+  }
+
   function end(reason: CallEnding): void {
-    if (phases.current().status !== 'ended') phases.enter({ status: 'ended', reason });
+    if (phases.current().status === 'ended') return;
+    keepWordsOnce();
+    phases.enter({ status: 'ended', reason });
   }
 
   function hangUp(): void {
     if (phases.current().status === 'ended') return;
     conversation?.sendLastWords();
+    keepWordsOnce();
     const wasSent = session !== undefined && realtime.send({ type: 'voice.stop' });
     if (!wasSent || !isAccepted()) return end('hungUp');
     const cancelWait = clock.after(HANG_UP_WAIT_MS, () => end('hungUp'));

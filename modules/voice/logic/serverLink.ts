@@ -53,6 +53,9 @@ export function followServer(
       if (phase.status === 'listening') realtime.send({ type: 'voice.resume' });
     }),
 
+    realtime.on('voice.kept', ({ sessionId }) => {
+      if (sessionId === store.getState().session?.id) store.setState({ hasSavedTurn: true });
+    }),
     realtime.on('voice.ended', ({ sessionId, reason }) => {
       if (sessionId === store.getState().session?.id) onEnded(reason);
     }),

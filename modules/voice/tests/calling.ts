@@ -101,3 +101,11 @@ export async function inCall(options) {
 export function wrenWillSay(reply) {
   server.tutor.script({ output: { reply, corrections: [] } });
 }
+
+export async function restoreLink(phone) {
+  phone.link.restore();
+  while (phone.realtime.status() !== 'ready') {
+    phone.realtime.check();
+    await phone.secondsChargedIn(0);
+  }
+}

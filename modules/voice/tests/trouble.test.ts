@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@/domain/durations';
 import { buy } from '@/tests/support/credits';
 
-import { inCall, pickUp, server, wrenWillSay } from './calling';
+import { inCall, pickUp, restoreLink, server, wrenWillSay } from './calling';
 
 async function expectHalt(phone, halt) {
   await phone.reaches(halt.status);
@@ -9,14 +9,6 @@ async function expectHalt(phone, halt) {
   expect(phone.recogniser.isListening()).toBe(false);
   expect(await phone.secondsChargedIn(2000)).toBe(0);
   expect(phone.callAudio.isOpen()).toBe(false);
-}
-
-async function restoreLink(phone) {
-  phone.link.restore();
-  while (phone.realtime.status() !== 'ready') {
-    phone.realtime.check();
-    await phone.secondsChargedIn(0);
-  }
 }
 
 async function idleFor(phone, ms) {

@@ -17,6 +17,7 @@ export const rows = [
   event('voice.rejoin', { input: ownersCall, stranger: NOT_FOUND }),
   event('voice.draft', { input: ownersCall, stranger: 'voice:refusals.noCall' }),
   event('voice.turn', { input: ownersCall, stranger: 'voice:refusals.noCall' }),
+  event('voice.keep', { input: ownersCall, stranger: NOT_FOUND }),
   // These name no call, so they can reach only the socket's own.
   event('voice.pause', { stranger: ALLOWED }),
   event('voice.resume', { stranger: ALLOWED }),

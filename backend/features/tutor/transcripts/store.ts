@@ -76,6 +76,16 @@ export async function findSentTurn(
   return toSavedTurn(sent, reply);
 }
 
+export async function findSentLine(
+  db: Database,
+  sessionId: string,
+  clientId: string
+): Promise<TranscriptLine | undefined> {
+  const isSent = and(eq(aiMessages.sessionId, sessionId), eq(aiMessages.clientId, clientId));
+  const [sent] = await findLines(db, isSent);
+  return sent?.line;
+}
+
 /** The turns that hold these lines of a learner's, in no particular order. */
 export async function findTurnsBegunBy(db: Database, lineIds: string[]): Promise<SavedTurn[]> {
   const { sessionId, turn } = aiMessages;

@@ -1,7 +1,7 @@
 import { requireOpenSession, requireSession, type Session } from '@/backend/features/tutor';
 import { Refusal, type Platform } from '@/backend/platform';
 import type { Connection } from '@/backend/realtime';
-import type { LineToSay, VoiceServerEvent } from '@/schemas/voice';
+import type { LastWords, LineToSay, VoiceServerEvent } from '@/schemas/voice';
 
 import { createCountdown } from '../meter/countdown';
 import { closeMeter, meterTopic } from '../meter/ending';
@@ -11,6 +11,7 @@ import { noCall } from '../meter/turns';
 import { utterFreeLine } from '../speech/freeLines';
 import { createSpeechOutlet } from '../speech/outlet';
 import { createConversation, type Conversation } from './conversation';
+import { createKeeper } from './keeper';
 
 export type Device = Awaited<ReturnType<typeof attachDevice>>;
 
@@ -19,7 +20,9 @@ export async function attachDevice(platform: Platform, connection: Connection) {
   const learnerId = connection.learner.id;
   const outlet = createSpeechOutlet(connection);
   const countdown = createCountdown(platform, connection);
+  const keeper = createKeeper(platform, connection);
   let call: Conversation | undefined;
+  let endedCall: Conversation | undefined;
 
   function fallSilent(): void {
     outlet.stop();
@@ -30,6 +33,7 @@ export async function attachDevice(platform: Platform, connection: Connection) {
     if (event.type === 'voice.ended' && event.sessionId === call?.session.id) {
       // Not the outlet, which by now may carry a line that the learner is replaying.
       call.fallSilent();
+      endedCall = call;
       call = undefined;
     }
     connection.send(event);
@@ -54,6 +58,7 @@ export async function attachDevice(platform: Platform, connection: Connection) {
 
   async function closeOnceSaved({ session, settled }: Conversation): Promise<void> {
     await settled();
+    await keeper.settled();
     const key = { learnerId, sessionId: session.id, connectionId: connection.id };
     await closeMeter(platform, key, 'hungUp');
   }
@@ -83,6 +88,13 @@ export async function attachDevice(platform: Platform, connection: Connection) {
       // A lesson runs the meter while its microphone is open, and takes its turns by itself.
       if (call?.session.kind !== 'voice') throw noCall();
       return call;
+    },
+
+    async keep(words: LastWords): Promise<void> {
+      const session = await requireSession(platform, learnerId, words.sessionId);
+      if (session.kind !== 'voice') throw noCall();
+      const spokenIn = [call, endedCall].find((each) => each?.session.id === session.id);
+      keeper.keep(session, words, spokenIn?.settled());
     },
 
     async hangUp(): Promise<void> {
