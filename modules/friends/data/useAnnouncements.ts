@@ -22,7 +22,7 @@ function newsFrom({ person, lastMessage, unreadCount }: Friend): News[] {
 }
 
 /** Announces what it is handed, and what turns up in `waiting` because the socket missed it. */
-function useAnnouncer(waiting: News[] | undefined): (news: News) => void {
+function useAnnouncer(waiting: News[] | undefined) {
   const notify = useNotify();
   const knownIds = useRef<Set<string>>(undefined);
 
@@ -31,14 +31,17 @@ function useAnnouncer(waiting: News[] | undefined): (news: News) => void {
     void notify(notice);
   }
 
+  function announceIfNew(news: News): void {
+    if (!knownIds.current?.has(news.id)) announce(news);
+  }
+
   useEffect(() => {
     if (!waiting) return;
-    const known = knownIds.current ?? new Set(waiting.map(({ id }) => id));
-    knownIds.current = known;
-    waiting.filter(({ id }) => !known.has(id)).forEach(announce);
+    knownIds.current ??= new Set(waiting.map(({ id }) => id));
+    waiting.forEach(announceIfNew);
   });
 
-  return announce;
+  return { announce, announceIfNew };
 }
 
 /** Posts a notification for each message and request, also for those that came while offline. */
@@ -51,8 +54,10 @@ export function useAnnouncements(): void {
     return { id, path: FRIENDS_PATH, title: displayName, body: t('requests.wants') };
   }
 
-  const announceMessage = useAnnouncer(friends?.flatMap(newsFrom));
-  const announceRequest = useAnnouncer(requesters?.map(newsOfRequest));
-  useServerEvent('dm.message', (event) => announceMessage(newsOfMessage(event, event.senderName)));
-  useServerEvent('friends.requested', ({ person }) => announceRequest(newsOfRequest(person)));
+  const messages = useAnnouncer(friends?.flatMap(newsFrom));
+  const requests = useAnnouncer(requesters?.map(newsOfRequest));
+  useServerEvent('dm.message', (event) =>
+    messages.announceIfNew(newsOfMessage(event, event.senderName))
+  );
+  useServerEvent('friends.requested', ({ person }) => requests.announce(newsOfRequest(person)));
 }

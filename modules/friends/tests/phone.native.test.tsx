@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { PermissionsAndroid, Platform } from 'react-native';
@@ -71,6 +73,33 @@ test('a request is notified once that is turned on, and sign-out takes it back',
   );
   await act(async () => signOut());
   expect(tray.shown.size).toBe(0);
+});
+
+test('a message that is announced twice is notified once', async () => {
+  const ben = await phone.addLearner({ displayName: 'Ben' });
+  const ana = await phone.addLearner();
+  phone.launch({ path: '/settings' });
+  await press(/^Notifications/, 'switch');
+  await screen.findByRole('switch', { name: /^Notifications/, checked: true });
+  const show = jest.spyOn(notifier, 'show');
+  const notified = () => show.mock.calls.map(([{ body }]) => body);
+  await act(async () => {
+    await request(ana, ben);
+    await request(ben, ana);
+  });
+
+  const socket = new WebSocket(`${settings.serverUrl}/ws`);
+  const send = (event) => socket.send(JSON.stringify(event));
+  await act(() => once(socket, 'open'));
+  send({ type: 'auth', token: ben.token });
+  for (const text of ['uno', 'uno', 'dos']) {
+    send({ type: 'dm.send', toId: ana.profile.id, clientId: text, text });
+  }
+
+  await waitFor(() => expect(notified()).toContain('dos'));
+  socket.close();
+  expect(notified()).toEqual(['uno', 'dos']);
+  await notifier.dismissAll();
 });
 
 test('the app opens, and sends what was queued, when its cache is too large to read', async () => {

@@ -47,7 +47,7 @@ export function createApp(learner, { chooseServer, roomId, sessionId }) {
     if (type === 'voice.started') hasCalled = isCalling = true;
     if (type === 'match.found') search = undefined;
     if (type === 'refused' && clientId === search?.clientId) hasAsked = false;
-    if (type === 'dm.message') app.delivered.push(clientId);
+    if (type === 'dm.message') app.delivered.push({ client_id: clientId, seq: event.seq });
     if (['dm.sent', 'room.message'].includes(type) && unacknowledged.delete(clientId)) {
       app.acknowledged.push(clientId);
     }

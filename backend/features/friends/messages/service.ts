@@ -18,6 +18,21 @@ import { findMessage, lastMessagesOf, markRead, toMessage } from './store';
 
 const PAGE_SIZE = 40;
 
+function announce(platform: Platform, sender: Profile, message: DirectMessage): void {
+  notify(platform, message.toId, {
+    type: 'dm.message',
+    senderName: sender.displayName,
+    ...message,
+  });
+}
+
+/** The server that stored the message may have died before it told the friend. */
+async function announceAgain(platform: Platform, sender: Profile, message: DirectMessage) {
+  if (message.readAt) return;
+  const friendship = await findFriendship(platform.db, sender.id, message.toId);
+  if (friendship?.state === 'accepted') announce(platform, sender, message);
+}
+
 async function deliver(
   platform: Platform,
   sender: Profile,
@@ -42,7 +57,7 @@ async function deliver(
   }
 
   const message = toMessage(row);
-  notify(platform, toId, { type: 'dm.message', senderName: sender.displayName, ...message });
+  announce(platform, sender, message);
   return message;
 }
 
@@ -58,7 +73,9 @@ export async function sendMessage(
       clientId: outgoing.clientId,
     });
     if (!first) throw error;
-    return toMessage(first);
+    const stored = toMessage(first);
+    await announceAgain(platform, sender, stored);
+    return stored;
   });
   notify(platform, sender.id, { type: 'dm.sent', ...message });
 }

@@ -3,6 +3,7 @@ import { received, secondDevice } from '@/tests/support/rooms';
 import { twoServersForFile } from '@/tests/support/twoServers';
 
 import { changeProfile } from '../../accounts';
+import { appendMessage } from '../messages/append';
 
 const { east, west, people } = twoServersForFile();
 
@@ -47,6 +48,29 @@ test('a repeat is confirmed and not doubled, from two sockets at once and after 
   await ben.api.safety.block.mutate({ userId: ana.id });
   ana.socket.unread.length = 0;
   expect(await tell(ana, ben, 'uno', 'a')).toEqual(first);
+});
+
+test('a repeat tells the friend of a message whose server died just after storing it', async () => {
+  const [ana, ben] = await friends();
+  const draft = { fromId: ana.id, toId: ben.id, clientId: 'a', text: 'uno' };
+  const { id } = await appendMessage(east.platform.db, { ...draft, sentAt: east.clock.now() });
+
+  await tell(ana, ben, 'uno', 'a');
+  expect(await ben.socket.next('dm.message')).toMatchObject({ id, seq: 1, senderName: 'Ana' });
+  expect((await ben.api.friends.waiting.query()).unread).toBe(1);
+});
+
+test('a repeat tells nothing to a friend who has read it, or has blocked its sender', async () => {
+  const [ana, ben] = await friends();
+  await tell(ana, ben, 'uno', 'read');
+  await tell(ana, ben, 'dos', 'blocked');
+
+  ben.socket.send({ type: 'dm.read', userId: ana.id, upToSeq: 1 });
+  await ben.socket.next('dm.read');
+  await tell(ana, ben, 'uno', 'read');
+  await ben.api.safety.block.mutate({ userId: ana.id });
+  await tell(ana, ben, 'dos', 'blocked');
+
   expect(await received(ben, 'dm.message')).toHaveLength(2);
 });
 
