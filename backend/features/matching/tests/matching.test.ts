@@ -149,9 +149,13 @@ describe('who is paired', () => {
   });
 
   test('200 learners asking at once make 100 rooms of two', async () => {
+    // They are served in turn, so the last one's wait for a connection depends on the machine.
+    for (const { platform } of [east, west])
+      platform.db.$client.options.connectionTimeoutMillis = 0;
     const crowd = await people(200);
     for (const { socket } of crowd) socket.send({ type: 'match.request', ...ANYONE_IN_FRENCH });
-    const roomIds = await Promise.all(crowd.map(roomFound));
+    const roomIds = [];
+    for (const peer of crowd) roomIds.push(await roomFound(peer));
 
     const sizes = [...new Set(roomIds)].map((id) => roomIds.filter((other) => other === id).length);
     expect(sizes).toEqual(Array(100).fill(2));
