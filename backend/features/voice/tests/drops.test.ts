@@ -11,11 +11,13 @@ const rejoin = ({ learner, sessionId }) =>
   dial(server, learner, { type: 'voice.rejoin', sessionId });
 
 describe('a server that is killed in mid-call', () => {
+  let processes;
+  beforeAll(async () => (processes = await prepareServerProcesses()));
+  afterAll(() => processes.stopAll());
   const survivor = serverForFile();
 
   test('charges up to the last heartbeat, and another carries the call on whole', async () => {
     const { DATABASE_URL, TUTOR_URL } = survivor.platform.settings;
-    const processes = await prepareServerProcesses();
     const doomed = await processes.start({
       environment: { DATABASE_URL, TUTOR_URL },
       clockStoppedAt: survivor.clock.now(),
@@ -32,7 +34,7 @@ describe('a server that is killed in mid-call', () => {
     const model = survivor.tutor.hold();
     await first.send(turn('Dos', 'two'));
     await model.arrived;
-    await processes.stopAll();
+    await doomed.stop('SIGKILL');
     await first.socket.closed;
     await survivor.advance(16_000);
 
