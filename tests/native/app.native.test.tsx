@@ -59,8 +59,10 @@ test('a learner buys a pack, is corrected, and finds it in History and Progress'
   await press('Send');
   expect(await screen.findByLabelText('Correction')).toHaveTextContent(/Estoy cansado/);
   await screen.findByText(/59 messages left/);
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    expect.stringContaining('Correction: Estoy cansado.')
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('Correction: Estoy cansado.')
+    )
   );
 
   await press('Back');

@@ -66,6 +66,7 @@ test('a request is notified once that is turned on, and sign-out takes it back',
   phone.launch({ path: '/settings' });
   await press(/^Notifications/, 'switch');
   await screen.findByRole('switch', { name: /^Notifications/, checked: true });
+  await phone.untilConnected();
 
   void request(cleo, ana);
   await waitFor(() =>
@@ -81,6 +82,7 @@ test('a message that is announced twice is notified once', async () => {
   phone.launch({ path: '/settings' });
   await press(/^Notifications/, 'switch');
   await screen.findByRole('switch', { name: /^Notifications/, checked: true });
+  await phone.untilConnected();
   const show = jest.spyOn(notifier, 'show');
   const notified = () => show.mock.calls.map(([{ body }]) => body);
   await act(async () => {

@@ -4,7 +4,7 @@ import { readdirSync } from 'node:fs';
 import { runInThisContext } from 'node:vm';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { WebSocket } from 'ws';
 
@@ -52,6 +52,8 @@ export function phoneForFile() {
   let link;
 
   beforeAll(async () => {
+    // A real server answers when it likes, which no `act` could enclose.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     server = fork('tests/native/support/serverProcess.ts', { execArgv: ['--import', 'tsx'] });
     const [serverUrl] = await once(server, 'message');
     link = await openLink(serverUrl);
@@ -73,6 +75,8 @@ export function phoneForFile() {
 
   return {
     cutLink: () => link.cut(),
+    /** Until then, the app hears no event. */
+    untilConnected: () => waitFor(() => expect(devPorts.realtime.status()).toBe('ready')),
 
     /** Leaves the phone as it is once a new learner has signed in on it and closed the app. */
     async addLearner(form = {}) {
