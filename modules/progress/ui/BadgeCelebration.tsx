@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { BELOW_HEADER } from '@/components/Toast';
 import { column, radius, shadows, space } from '@/config/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLargeText } from '@/hooks/useLargeText';
 import { themedStyles } from '@/hooks/useTheme';
 import type { BadgeCode } from '@/schemas/progress';
 
@@ -31,17 +32,20 @@ export function BadgeCelebration() {
 function Banner({ code, onDismiss }: { code: BadgeCode; onDismiss: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation('progress');
+  const isLargeText = useLargeText();
   const news = t('badges.new', { title: t(`badges.${code}.title`) });
   useAnnouncement(news);
 
   return (
     <Motion effect="dropIn" style={styles.banner}>
-      <Motion effect="popIn" delayMs={150} style={styles.medal}>
-        <BadgeMedal code={code} />
-        <Motion effect="pulse" style={styles.sparkles}>
-          <Icon name="sparkles" tone="warning" />
+      {!isLargeText && (
+        <Motion effect="popIn" delayMs={150} style={styles.medal}>
+          <BadgeMedal code={code} />
+          <Motion effect="pulse" style={styles.sparkles}>
+            <Icon name="sparkles" tone="warning" />
+          </Motion>
         </Motion>
-      </Motion>
+      )}
       <View style={styles.words}>
         <Text weight="semibold" tone="heading">
           {news}
