@@ -13,12 +13,21 @@ function catchUp(): void {
   void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
 }
 
+/** Also what is on its way. An invalidation restarts such a read, but only joins a first one. */
+async function rereadAll(): Promise<void> {
+  const firstReads = queryClient
+    .getQueryCache()
+    .findAll({ fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  await queryClient.invalidateQueries();
+  await queryClient.invalidateQueries({ predicate: (query) => firstReads.includes(query) });
+}
+
 function watchSocket({ realtime }: Ports): Cancel {
   return cancelAll(
     realtime.on('heartbeat', () => reportReachable(true)),
     realtime.on('ready', () => {
-      // No event told of what changed until now, so even a read on its way may be out of date.
-      void queryClient.invalidateQueries();
+      // No event told of what changed until now.
+      void rereadAll();
       reportReachable(true);
     }),
     realtime.onStatus((status) => {

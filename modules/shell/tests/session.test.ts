@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryObserver } from '@tanstack/react-query';
 import WebSocket from 'ws';
 
 import { createStoppedClock } from '@/dev/stand-ins/clock';
@@ -78,6 +79,25 @@ async function startSlowCall() {
     await new Promise(setImmediate);
   };
 }
+
+test('a first read that set out before the socket was ready is made again', async () => {
+  stopApp();
+  await AsyncStorage.clear();
+  const realtime = await launchSignedOut();
+  await signInAs('Ben');
+  let deliver;
+  const queryFn = jest.fn(async () => 'fresh');
+  queryFn.mockReturnValueOnce(new Promise((resolve) => (deliver = resolve)));
+  const screen = new QueryObserver(app.queryClient, { queryKey: ['first'], queryFn });
+  const closeScreen = screen.subscribe(() => {});
+
+  await eventually(() => realtime.status() === 'ready');
+  deliver('out of date');
+  await new Promise(setImmediate);
+
+  expect(app.queryClient.getQueryData(['first'])).toBe('fresh');
+  closeScreen();
+});
 
 describe('an answer to the last account never reaches the next', () => {
   test('when it comes between the two', async () => {
