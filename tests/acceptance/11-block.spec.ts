@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from '@/tests/e2e/support';
 import { logOf, say } from '@/tests/e2e/support/directChat';
+import { eventTypesReaching } from '@/tests/e2e/support/socketEvents';
 import { befriend } from '@/tests/support/friends';
 import { FRENCH_B1 } from '@/tests/support/rooms';
 
@@ -28,6 +29,7 @@ test('11. A blocks B: B is not matched with A, and B’s message is refused', as
   await expectAccessible(bensPage);
   expect((await learner.api.dm.list.query({ userId: ben.id })).items).toEqual([]);
 
+  const eventsOfEach = [page, bensPage].map(eventTypesReaching);
   for (const device of [page, bensPage]) {
     await device.goto('/match');
     await device.getByRole('button', { name: 'Match', exact: true }).click();
@@ -37,6 +39,9 @@ test('11. A blocks B: B is not matched with A, and B’s message is refused', as
     .poll(() => onlooker.api.matching.waiting.query({ lang: 'fr' }))
     .toEqual({ count: 2 });
   await server.advance(10_000);
+  // The server drops a socket that it has not heard from between two jumps of its clock.
+  for (const events of eventsOfEach) events.length = 0;
+  for (const events of eventsOfEach) await expect.poll(() => events).toContain('heartbeat');
   await server.advance(80_000);
   for (const device of [page, bensPage])
     await expect(device.getByText('No partner this time')).toBeVisible();

@@ -4,12 +4,17 @@ import { buy } from '@/tests/support/credits';
 import { expect, expectAccessible, test as base } from './support';
 import { chatScreen } from './support/chatScreen';
 import { presetInterfaceLang } from './support/interfaceLang';
+import { eventTypesReaching } from './support/socketEvents';
 
 const test = base.extend({
   async chat({ page, learner }, provide) {
     await buy(learner);
     const chat = chatScreen(page);
-    await provide({ ...chat, sessionId: await chat.open() });
+    const events = eventTypesReaching(page);
+    const sessionId = await chat.open();
+    // A reply streams only to a socket that has signed in.
+    await expect.poll(() => events).toContain('ready');
+    await provide({ ...chat, sessionId });
   },
 });
 
@@ -119,9 +124,13 @@ test('a chat that closed while idle hands its draft to a new one', async ({
   page,
   chat,
   server,
+  link,
 }) => {
+  // A read on its way would otherwise tell the app before the learner has sent anything.
+  link.stall();
   await server.advance(31 * MINUTE_MS);
   await chat.send('Yo soy cansado');
+  link.restore();
   await expect(page).not.toHaveURL(new RegExp(chat.sessionId));
   await chat.button('Send').click();
   await expect(chat.cards).toBeVisible();
