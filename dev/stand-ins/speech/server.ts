@@ -61,7 +61,8 @@ export async function startStandInSpeech({ msPerCall = 0 } = {}): Promise<StandI
     return response.write(sound.subarray(0, sound.length / 2), () => response.destroy());
   }
 
-  const server = createServer((incoming, response) => {
+  // It never closes an idle connection, which a busy client might be about to use.
+  const server = createServer({ keepAliveTimeout: 0 }, (incoming, response) => {
     answer(incoming, response).catch(() => response.writeHead(400).end());
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -44,7 +44,8 @@ export async function startStandInTutor(options: StandInTutorOptions = {}): Prom
     });
   }
 
-  const server = createServer((incoming, response) => {
+  // It never closes an idle connection, which a busy client might be about to use.
+  const server = createServer({ keepAliveTimeout: 0 }, (incoming, response) => {
     answer(incoming, response).catch((error: unknown) => sendError(response, 400, String(error)));
   });
   await once(server.listen(options.port ?? 0, '127.0.0.1'), 'listening');
