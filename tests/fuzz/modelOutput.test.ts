@@ -22,6 +22,7 @@ function around(usual) {
 
 const card = fc.record({
   original: around('Yo soy'),
+  writtenIn: around('Spanish'),
   corrected: around('Estoy'),
   reason: around('A passing state takes estar.'),
   category: around('grammar'),
@@ -29,8 +30,6 @@ const card = fc.record({
 const answer = fc
   .record({
     reply: around('¿Por qué?'),
-    writtenIn: around('Spanish'),
-    howToSay: around(''),
     corrections: fc.oneof({ weight: 3, arbitrary: fc.array(card, { maxLength: 3 }) }, anything),
   })
   .map((fields) => JSON.stringify(fields));

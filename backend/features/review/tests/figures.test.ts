@@ -34,13 +34,14 @@ test('a line that was not checked, or was in a known language, adds no words', a
   const chat = await openPaidChat(server);
   const translation = {
     original: 'I am tired',
+    writtenIn: 'English',
     corrected: 'Estoy cansado',
     reason: 'Spanish.',
     category: 'other',
   };
   server.tutor.script(
     { output: 'Muy bien.' },
-    { output: { reply: 'Vale.', writtenIn: 'English', corrections: [translation] } }
+    { output: { reply: 'Vale.', corrections: [translation] } }
   );
 
   expect(await chat.send('Yo soy cansado')).toMatchObject({ checked: false });

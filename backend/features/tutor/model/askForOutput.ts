@@ -5,6 +5,8 @@ import { toRequest, type Prompt } from './prompt';
 
 interface AskOptions {
   onGrowth?: (outputSoFar: string) => void;
+  /** Asked after each closing brace. Giving a finished output stops the model. */
+  finishEarly?: (outputSoFar: string) => string | null;
   signal?: AbortSignal;
 }
 
@@ -12,13 +14,15 @@ interface AskOptions {
 export async function askForOutput(
   model: TutorModel,
   prompt: Prompt,
-  { onGrowth, signal }: AskOptions
+  { onGrowth, finishEarly, signal }: AskOptions
 ): Promise<string> {
   let output = '';
   try {
     for await (const piece of model.stream(toRequest(prompt, signal))) {
       output += piece;
       onGrowth?.(output);
+      const finished = piece.includes('}') && finishEarly?.(output);
+      if (finished) return finished;
     }
   } catch (error) {
     if (!(error instanceof ModelError && isWorthReading(output, error))) throw error;

@@ -1,4 +1,5 @@
 export { askForJson } from './askForJson';
+export { fixKey } from './entries';
 export { askForHints } from './hints';
 export { ENGLISH_NAMES, meaningLang, type LearnerContext, type PastMistake } from './learner';
 export { chooseOpener } from './openers';

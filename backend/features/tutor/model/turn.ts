@@ -1,6 +1,7 @@
 import type { TutorModel } from '@/backend/ports/tutorModel';
 
 import { askForOutput } from './askForOutput';
+import { closeIfLooping } from './loop';
 import { readGrowingReply } from './reply';
 import { readTurn, type TutorTurn } from './turnOutput';
 import { turnPrompt, type TurnInput } from './turnPrompt';
@@ -16,6 +17,7 @@ export async function askForTurn(model: TutorModel, options: TurnOptions): Promi
   const reveal = createRevealer(options.onDelta);
   const output = await askForOutput(model, turnPrompt(options), {
     onGrowth: (outputSoFar) => reveal(readGrowingReply(outputSoFar)),
+    finishEarly: (outputSoFar) => closeIfLooping(outputSoFar, options),
     signal: options.signal,
   });
 

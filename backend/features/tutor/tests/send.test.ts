@@ -14,7 +14,6 @@ const CARD = {
 };
 const ANSWER = {
   reply: '¡Vaya! ¿Por qué?',
-  writtenIn: 'Spanish',
   corrections: [CARD],
 };
 
@@ -121,8 +120,8 @@ test.each([
 
 test('a message in a known language gets how to say it, and no card', async () => {
   const chat = await openPaidChat(server);
-  const corrections = [{ ...CARD, original: 'I am tired', corrected: 'Estoy cansado.' }];
-  server.tutor.script({ output: { ...ANSWER, writtenIn: 'English', corrections } });
+  const translation = { original: 'I am tired', writtenIn: 'English', corrected: 'Estoy cansado.' };
+  server.tutor.script({ output: { ...ANSWER, corrections: [{ ...CARD, ...translation }] } });
 
   await chat.send('I am tired');
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { ENGLISH_NAMES } from '@/backend/features/tutor/model';
+import { ENGLISH_NAMES, fixKey } from '@/backend/features/tutor/model';
 import { isSameAnswer } from '@/domain/answers';
 import type { LangCode } from '@/domain/languages';
 import type { Correction } from '@/schemas/corrections';
@@ -28,8 +28,11 @@ export function respondToTurn(input: unknown) {
   const { question } = inRotation(TOPICS, turn);
   return {
     reply: joinSentences([reaction[language], question[language]], language),
-    writtenIn: ENGLISH_NAMES[writtenIn],
-    corrections,
+    corrections: corrections.map(({ corrected, ...card }) => ({
+      ...card,
+      writtenIn: ENGLISH_NAMES[writtenIn],
+      [fixKey(language)]: corrected,
+    })),
   };
 }
 

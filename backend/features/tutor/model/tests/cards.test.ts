@@ -14,6 +14,12 @@ test.each([
   ['a fix of what the model misquoted', 'Soy Ana', card('soy ana', 'Soy Ana')],
   ['a missing last full stop', 'Estoy cansado', card('Estoy cansado', 'Estoy cansado.')],
   ["the keyboard's apostrophe", 'J’ai faim', card('J’ai faim', "J'ai faim")],
+  [
+    'a mistake put into a long quote',
+    'Hoy yo estoy muy cansado de todo',
+    card('Hoy yo soy muy cansado de todo', 'Hoy estoy muy cansado de todo'),
+  ],
+  ['a change that the model calls no mistake', 'Me gusta', card('Me gusta', 'Me encanta', 'none')],
   ['an empty quote', 'Estoy cansado', card('', 'Hola')],
   ['an empty fix', 'Estoy cansado', card('Estoy', '')],
 ])('no card for %s', async (_name, text, proposed) => {
@@ -33,6 +39,15 @@ test("a card quotes the learner's own words, though the model tidied them", asyn
   const cards = await cardsFor('hoy yo  soy\ncansado', [card('Yo soy cansado.', 'Estoy cansado.')]);
 
   expect(cards).toEqual([card('yo  soy\ncansado', 'Estoy cansado.')]);
+});
+
+test('so it does when the model fixed a word while quoting', async () => {
+  const fix = 'Ich wünsche dir viel Glück.';
+  const proposed = card('Ich wünsche dich viel Glück.', fix);
+
+  expect(await cardsFor('Hallo! Ich wünsche dich\nviel Gluck. Bis bald', [proposed])).toEqual([
+    card('Ich wünsche dich\nviel Gluck.', fix),
+  ]);
 });
 
 test('a repeated card is shown once, without Markdown, and an unknown category is "other"', async () => {

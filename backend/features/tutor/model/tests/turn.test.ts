@@ -135,24 +135,34 @@ describe('output that does not parse', () => {
 });
 
 describe('text in a known language', () => {
-  test('is shown how to be said, and is no mistake', async () => {
-    const corrections = [card('I am tired', 'Estoy cansado.')];
-    const output = { reply: REPLY, writtenIn: 'English', corrections };
+  const TRANSLATION = { ...card('I am tired', 'Estoy cansado.'), writtenIn: 'English' };
 
-    const { turn } = await runTurn(output, { text: 'I am tired' });
+  async function turnFor(text, corrections) {
+    const { turn } = await runTurn({ reply: REPLY, corrections }, { text });
+    return turn;
+  }
+
+  test('is shown once how to be said, and is no mistake', async () => {
+    const turn = await turnFor('I am tired', [TRANSLATION, TRANSLATION]);
 
     expect(turn).toMatchObject({ howToSay: 'Estoy cansado.', corrections: [], checked: true });
   });
 
   test('is not assumed of text in the target language', async () => {
-    const output = {
-      reply: REPLY,
-      writtenIn: 'Spanish',
-      corrections: [CARD],
-    };
-
-    const { turn } = await runTurn(output);
+    const turn = await turnFor('Yo soy cansado', [{ ...CARD, writtenIn: 'Spanish' }]);
 
     expect(turn).toMatchObject({ howToSay: null, corrections: [CARD] });
+  });
+
+  test('leaves the cards of a sentence in the target language beside it', async () => {
+    const turn = await turnFor('Yo soy cansado. I am tired', [CARD, TRANSLATION]);
+
+    expect(turn).toMatchObject({ howToSay: 'Estoy cansado.', corrections: [CARD] });
+  });
+
+  test('is not shown again as its own translation', async () => {
+    const turn = await turnFor('I am tired', [{ ...TRANSLATION, corrected: 'I am tired.' }]);
+
+    expect(turn).toMatchObject({ howToSay: null, corrections: [] });
   });
 });

@@ -15,8 +15,8 @@ test('reasons are asked for in the known language, or in the target with bilingu
   const bilingual = await requestFor({ explainLang: 'hi' });
   const immersed = await requestFor({ explainLang: null });
 
-  expect(bilingual.messages[0].content).toMatch(/"reason"[^.]* in Hindi/);
-  expect(immersed.messages[0].content).toMatch(/"reason"[^.]* in Spanish/);
+  expect(bilingual.messages[0].content).toMatch(/"reason"[^.]* in one Hindi sentence/);
+  expect(immersed.messages[0].content).toMatch(/"reason"[^.]* in one Spanish sentence/);
 });
 
 test('all that a learner typed stays quoted data, outside the instructions', async () => {
@@ -32,6 +32,22 @@ test('all that a learner typed stays quoted data, outside the instructions', asy
     interests: [order],
     situation: order,
   });
+});
+
+test.each(LANG_CODES)('the examples in %s get what they teach', async (lang) => {
+  const about = { lang, knownLangs: [lang === 'en' ? 'es' : 'en'], explainLang: null };
+  const { messages } = await requestFor(about);
+  const contentsOf = (wanted) => messages.filter(({ role }) => role === wanted);
+  const texts = contentsOf('user').map(({ content }) => JSON.parse(content).text);
+
+  const results = await Promise.all(
+    contentsOf('assistant').map(({ content }, at) =>
+      runTurn(content, { ...about, text: texts[at] })
+    )
+  );
+
+  expect(results.map(({ turn }) => turn.corrections.length)).toEqual([0, 0, 1, 0, 0, 1]);
+  expect(results[0].turn.howToSay).toEqual(expect.any(String));
 });
 
 test('the schema asks for the reply first', async () => {
