@@ -1,4 +1,6 @@
 // The shipped server with its real adapters. Its parent can move its clock and ask what it uses.
+import { setImmediate } from 'node:timers/promises';
+
 import { connectAdapters } from '@/backend/adapters';
 import { features } from '@/backend/features';
 import { createLogger } from '@/backend/platform/logger';
@@ -31,9 +33,16 @@ function usage() {
   };
 }
 
+// V8 still counts the buffers that one collection has freed, until the next.
+async function collectAllGarbage(): Promise<void> {
+  globalThis.gc?.();
+  await setImmediate();
+  globalThis.gc?.();
+}
+
 async function obey({ advanceMs, collectGarbage }: Order): Promise<void> {
   if (advanceMs) await stoppedClock?.advance(advanceMs);
-  if (collectGarbage) globalThis.gc?.();
+  if (collectGarbage) await collectAllGarbage();
   process.send?.(usage());
 }
 
