@@ -1,4 +1,5 @@
 import { isSameAnswer } from '@/domain/answers';
+import { markChanges } from '@/domain/changedWords';
 import { tidyLine } from '@/domain/text';
 import type { Correction } from '@/schemas/corrections';
 
@@ -20,6 +21,13 @@ export function selectCards(
     .filter((card) => !differsOnlyInStyle(text, withFix(text, card), lang))
     .filter((card) => inputMode === 'typed' || isAudible(card));
   return cards.filter((card, index) => index === cards.findIndex((other) => isSame(card, other)));
+}
+
+/** Whether a card keeps none of the words of a whole text. */
+export function replacesText({ original, corrected }: Correction, text: string): boolean {
+  const isPhrase = /\s/.test(original) && isSameAnswer(original, text);
+  const runs = markChanges(original.toLowerCase(), corrected.toLowerCase()).original;
+  return isPhrase && runs.every((run) => run.isChanged || !/\p{L}/u.test(run.text));
 }
 
 function toCard(entry: Entry, text: string): Correction | null {

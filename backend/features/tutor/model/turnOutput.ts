@@ -5,7 +5,7 @@ import { isSameAnswer } from '@/domain/answers';
 import type { LangCode } from '@/domain/languages';
 import type { Correction } from '@/schemas/corrections';
 
-import { selectCards } from './cards';
+import { replacesText, selectCards } from './cards';
 import { givenEntrySchema, type Entry } from './entries';
 import { ENGLISH_NAMES } from './learner';
 import { findJsonObject } from './output';
@@ -47,9 +47,12 @@ function toCheckedTurn(given: GivenTurn, { text, learner }: TurnInput): TutorTur
   const isForeign = ({ writtenIn }: Entry) =>
     writtenIn !== null && writtenIn !== ENGLISH_NAMES[learner.lang];
   const inTargetLanguage = given.corrections.filter((entry) => !isForeign(entry));
+  const cards = selectCards(inTargetLanguage, text, learner);
+  // A model may "fix" an answer that misses a lesson's task by writing one that does it.
+  const isOwnAnswer = (card: Correction) => given.doesTask === false && replacesText(card, text);
   return {
     reply: toPlainText(given.reply),
-    corrections: selectCards(inTargetLanguage, text, learner),
+    corrections: cards.filter((card) => !isOwnAnswer(card)),
     checked: true,
     howToSay: readHowToSay(given.corrections.filter(isForeign)),
     doesTask: given.doesTask,

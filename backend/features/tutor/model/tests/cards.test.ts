@@ -58,6 +58,15 @@ test('a repeated card is shown once, without Markdown, and an unknown category i
   ]);
 });
 
+test("a lesson answer that misses the task gets cards for its mistakes, not for the task's answer", async () => {
+  const text = 'Quiero un habitación.';
+  const corrections = [card(text, 'Me duele la cabeza.'), card(text, 'Quiero una habitación.')];
+
+  const { turn } = await runTurn({ reply: 'Vale.', doesTask: false, corrections }, { text });
+
+  expect(turn.corrections).toEqual([corrections[1]]);
+});
+
 test('a spoken turn gets no card for punctuation, letter case or spelling', async () => {
   const proposed = [
     card('hola', '¡Hola!', 'other'),
