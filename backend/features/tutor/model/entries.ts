@@ -39,10 +39,12 @@ const looseEntrySchema = z.object({
 });
 export type Entry = z.infer<typeof looseEntrySchema>;
 
-/** Also takes a plain card, because not every server holds a model to the schema. */
-export function givenEntrySchema(lang: LangCode) {
-  return z
-    .looseObject({})
-    .transform((entry): unknown => ({ corrected: entry[fixKey(lang)], ...entry }))
-    .pipe(looseEntrySchema);
+const looseEntriesSchema = z.array(looseEntrySchema);
+const withListSchema = z.object({ corrections: z.array(z.looseObject({})) });
+
+/** Also takes plain cards, because not every server holds a model to the schema. */
+export function readEntries(answer: unknown, lang: LangCode): Entry[] | undefined {
+  const listed = withListSchema.safeParse(answer).data?.corrections;
+  const named = listed?.map((entry) => ({ corrected: entry[fixKey(lang)], ...entry }));
+  return looseEntriesSchema.safeParse(named).data;
 }

@@ -1,8 +1,6 @@
-import * as z from 'zod';
-
 import { normalizeAnswer } from '@/domain/answers';
 
-import { givenEntrySchema } from './entries';
+import { readEntries } from './entries';
 import { findJsonObject } from './output';
 import { findQuote } from './quote';
 import type { TurnInput } from './turnPrompt';
@@ -15,8 +13,7 @@ const REPEATS_IN_A_LOOP = 3;
  */
 export function closeIfLooping(outputSoFar: string, { text, learner }: TurnInput): string | null {
   const closed = `${outputSoFar.slice(0, outputSoFar.lastIndexOf('}'))}}]}`;
-  const schema = z.object({ corrections: z.array(givenEntrySchema(learner.lang)) });
-  const entries = schema.safeParse(findJsonObject(closed)).data?.corrections ?? [];
+  const entries = readEntries(findJsonObject(closed), learner.lang) ?? [];
   const last = entries.at(-1);
   if (!last) return null;
 

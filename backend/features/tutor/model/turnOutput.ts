@@ -2,11 +2,10 @@ import * as z from 'zod';
 
 import { ModelError } from '@/backend/ports/tutorModel';
 import { isSameAnswer } from '@/domain/answers';
-import type { LangCode } from '@/domain/languages';
 import type { Correction } from '@/schemas/corrections';
 
 import { replacesText, selectCards } from './cards';
-import { givenEntrySchema, type Entry } from './entries';
+import { readEntries, type Entry } from './entries';
 import { ENGLISH_NAMES } from './learner';
 import { findJsonObject } from './output';
 import { toPlainText } from './plainText';
@@ -24,21 +23,21 @@ export interface TutorTurn {
   doesTask?: boolean;
 }
 
-function givenTurnSchema(lang: LangCode) {
-  return z.object({
-    reply: z.string(),
-    doesTask: z.boolean().optional().catch(undefined),
-    corrections: z.array(givenEntrySchema(lang)),
-  });
-}
-type GivenTurn = z.infer<ReturnType<typeof givenTurnSchema>>;
+const givenTurnSchema = z.object({
+  reply: z.string(),
+  doesTask: z.boolean().optional().catch(undefined),
+});
+type GivenTurn = z.infer<typeof givenTurnSchema> & { corrections: Entry[] };
 
 /** Reads a model's finished output. Output with no reply in it is a `ModelError`. */
 export function readTurn(output: string, input: TurnInput): TutorTurn {
-  const given = givenTurnSchema(input.learner.lang).safeParse(findJsonObject(output));
-  const turn = given.success
-    ? toCheckedTurn(given.data, input)
-    : { reply: salvageReply(output), corrections: [], checked: false, howToSay: null };
+  const answer = findJsonObject(output);
+  const given = givenTurnSchema.safeParse(answer).data;
+  const corrections = readEntries(answer, input.learner.lang);
+  const turn =
+    given && corrections
+      ? toCheckedTurn({ ...given, corrections }, input)
+      : { reply: salvageReply(output), corrections: [], checked: false, howToSay: null };
   if (!turn.reply) throw new ModelError('unusable');
   return turn;
 }
